@@ -1,0 +1,96 @@
+import {
+  Button,
+  Card,
+  Group,
+  Table,
+  Text,
+  VisuallyHidden,
+} from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import classes from './DataTable.module.css';
+import Loaded from './Loaded.jsx';
+
+const Paging = ({ list }) => {
+  const { t } = useTranslation();
+  return (
+    <Group className={classes.paging} p="sm" pl="md" gap="xs">
+      <Text size="sm" c="dimmed" flex={1}>
+        {t('paging.page', { page: list.page })}
+      </Text>
+      {['previous', 'next'].map(step => (
+        <Button
+          key={step}
+          variant="default"
+          disabled={!list[step]}
+          onClick={() => {
+            list[step]();
+            window.scrollTo({ top: 0 });
+          }}
+        >
+          {t(`paging.${step}`)}
+        </Button>
+      ))}
+    </Group>
+  );
+};
+
+/**
+ * A card that shows a `useList`. A column is `{ title, render(item), width? }`;
+ * one without a title holds the row's controls, under an optional `header`.
+ */
+const DataTable = ({ label, list, columns, empty, toolbar }) => {
+  const { t } = useTranslation();
+  const lead = columns.find(column => column.title);
+
+  const table = (
+    <Table
+      aria-label={label}
+      className={classes.table}
+      borderColor="var(--hairline)"
+      horizontalSpacing="md"
+      verticalSpacing="sm"
+    >
+      <Table.Thead>
+        <Table.Tr>
+          {columns.map(({ title, header, width }, index) => (
+            <Table.Th key={index} w={width ?? (title ? undefined : 1)}>
+              {title ?? header ?? (
+                <VisuallyHidden>{t('actions')}</VisuallyHidden>
+              )}
+            </Table.Th>
+          ))}
+        </Table.Tr>
+      </Table.Thead>
+      <Table.Tbody>
+        {list.items.map(item => (
+          <Table.Tr key={item.id}>
+            {columns.map((column, index) => (
+              <Table.Td
+                key={index}
+                mod={column === lead ? { lead: true } : { label: column.title }}
+              >
+                {column.render(item)}
+              </Table.Td>
+            ))}
+          </Table.Tr>
+        ))}
+      </Table.Tbody>
+    </Table>
+  );
+
+  return (
+    <Card p={0} className={classes.card}>
+      {toolbar && (
+        <Group className={classes.bar} p="md" gap="sm">
+          {toolbar}
+        </Group>
+      )}
+      <Loaded query={list.query}>
+        {() => (list.items.length > 0 ? table : empty)}
+      </Loaded>
+      {(list.previous || list.next) && <Paging list={list} />}
+    </Card>
+  );
+};
+
+export default DataTable;

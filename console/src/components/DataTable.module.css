@@ -1,0 +1,67 @@
+.card {
+  container-type: inline-size;
+}
+
+.bar {
+  border-bottom: 1px solid var(--hairline);
+}
+
+.paging {
+  border-top: 1px solid var(--hairline);
+}
+
+.table th {
+  color: var(--mantine-color-dimmed);
+  font-size: 0.8125rem;
+  font-weight: 700;
+  white-space: nowrap;
+}
+
+.table td {
+  overflow-wrap: anywhere;
+}
+
+/* Where the columns do not fit, each row becomes a block of labelled lines. */
+@container (max-width: 44rem) {
+  .table thead {
+    display: none;
+  }
+
+  .table tr {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: center;
+    gap: 6px 12px;
+    padding: var(--mantine-spacing-md);
+  }
+
+  .table td {
+    padding: 0;
+  }
+
+  .table td:empty {
+    display: none;
+  }
+
+  .table td[data-lead] {
+    flex: 1 1 50%;
+  }
+
+  .table td[data-label]:not(:empty) {
+    display: grid;
+    order: 1;
+    width: 100%;
+    grid-template-columns: 7.5rem minmax(0, 1fr);
+    align-items: baseline;
+    justify-items: start;
+  }
+
+  .table td[data-label]::before {
+    color: var(--mantine-color-dimmed);
+    content: attr(data-label);
+  }
+
+  .table td[data-label] > * {
+    grid-column: 2;
+  }
+}

@@ -1,0 +1,11 @@
+.mesh {
+  display: grid;
+  min-height: 100dvh;
+  grid-template-columns: minmax(0, 1fr);
+  place-items: center;
+  padding: var(--mantine-spacing-xl) var(--mantine-spacing-md);
+  background:
+    radial-gradient(60vmax at 100% 0, var(--mantine-color-blue-3), transparent 70%),
+    radial-gradient(60vmax at 0 100%, var(--mantine-color-blue-2), transparent 70%),
+    var(--ground);
+}

@@ -1,0 +1,5 @@
+export const text = {};
+
+const DeskPage = () => null;
+
+export default DeskPage;

@@ -1,0 +1,75 @@
+export const common = {
+  product: 'Sidelight',
+  actions: 'Actions',
+  actionsFor: 'Actions for {{name}}',
+  cancel: 'Cancel',
+  close: 'Close',
+  copied: 'Copied',
+  copy: 'Copy',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  loading: 'Loading',
+  never: 'Never',
+  justNow: 'Just now',
+  retry: 'Try again',
+  save: 'Save',
+  discard: {
+    question: 'Discard what you entered?',
+    confirm: 'Discard',
+    keep: 'Keep editing',
+  },
+  paging: { previous: 'Previous', next: 'Next', page: 'Page {{page}}' },
+  secretOnce: 'Copy it now and keep it safe. It is not shown again.',
+  field: {
+    required: 'Fill this in.',
+    choose: 'Choose one from the list.',
+    tooLong: 'Use {{max}} characters or fewer.',
+    wholeNumber:
+      'Enter a whole number from {{minimum, number}} to {{maximum, number}}.',
+  },
+  failure: {
+    load: 'This could not be loaded',
+    stale: 'This may be out of date',
+    action: 'That did not work',
+    unreachable:
+      'The server is not reachable. Check your connection and try again.',
+    crashTitle: 'This page stopped working',
+    crashBody: 'Nothing you saved is lost. Reload the page to carry on.',
+    reload: 'Reload',
+  },
+  shell: {
+    navigation: 'Main',
+    menu: 'Menu',
+    signOut: 'Sign out',
+    groups: { workplace: 'Workplace', organisation: 'Organisation' },
+    notFoundTitle: 'Page not found',
+    notFoundBody: 'Check the address, or choose a page from the menu.',
+  },
+  signIn: {
+    title: 'Sign in',
+    heading: 'Sign in to {{tenant}}',
+    lead: 'Manage rooms, calendars and the tablets by their doors.',
+    button: 'Sign in with single sign-on',
+    ended: 'Your session has ended. Sign in again to carry on.',
+    errors: {
+      admin_required:
+        'Admin role required. Your account is not an admin here: ask one to add you, or use another account.',
+      group_overage:
+        'Your account is in too many groups for the identity provider to list them. Ask your IT team to send an app role, or only the groups assigned to Sidelight.',
+      provider_unavailable:
+        'Your identity provider is not answering. Paired tablets carry on working. Try again in a few minutes.',
+      sign_in_not_configured:
+        'Single sign-on is not set up yet. Ask whoever runs this server for a set-up link.',
+      sign_in_stale:
+        'Your identity provider did not ask you to sign in again. Sign out there, then try once more.',
+      sign_in_expired:
+        'That sign-in took too long or was already used. Try again.',
+      sign_in_failed:
+        'The sign-in could not be verified. Try again. If it keeps failing, the audit log names the cause.',
+      rate_limited: 'Too many sign-in attempts. Wait a minute and try again.',
+      tenant_suspended:
+        'This organisation is suspended. Ask whoever runs this server.',
+    },
+  },
+};

@@ -1,0 +1,14 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { common } from './common.js';
+
+export const startI18n = namespaces =>
+  i18next.use(initReactI18next).init({
+    lng: 'en',
+    fallbackLng: 'en',
+    defaultNS: 'common',
+    fallbackNS: 'common',
+    resources: { en: { common, ...namespaces } },
+    // React escapes what it draws.
+    interpolation: { escapeValue: false },
+  });

@@ -1,0 +1,14 @@
+.shell {
+  --app-shell-border-color: var(--hairline);
+}
+
+.notices:empty {
+  display: none;
+}
+
+/* A menu that has slid away must leave the tab order too. */
+@media (width < 62em) {
+  .navbar:not([data-open]) {
+    visibility: hidden;
+  }
+}

@@ -1,0 +1,13 @@
+const LOCALE = 'en-GB';
+
+const formatter = options => (instant, timeZone) =>
+  new Date(instant).toLocaleString(LOCALE, { ...options, timeZone });
+
+// Each takes an instant and a zone; without a zone, the browser's is used.
+export const formatTime = formatter({ timeStyle: 'short' });
+export const formatDate = formatter({ dateStyle: 'medium' });
+export const formatDay = formatter({ dateStyle: 'full' });
+export const formatDateTime = formatter({
+  dateStyle: 'medium',
+  timeStyle: 'short',
+});

@@ -1,0 +1,21 @@
+import i18next from 'i18next';
+
+// Validators for Mantine's `useForm`. Their limits come from @sidelight/rules.
+
+export const optionalText = max => value =>
+  [...value.trim()].length > max ? i18next.t('field.tooLong', { max }) : null;
+
+export const requiredText = max => value =>
+  value.trim() ? optionalText(max)(value) : i18next.t('field.required');
+
+export const requiredChoice = value =>
+  value ? null : i18next.t('field.choose');
+
+export const wholeNumber = range => value => {
+  const number = value === '' ? NaN : Number(value);
+  return Number.isInteger(number) &&
+    number >= range.minimum &&
+    number <= range.maximum
+    ? null
+    : i18next.t('field.wholeNumber', range);
+};
