@@ -1,0 +1,41 @@
+const room = '(meeting |conference )?(rooms?|space)';
+
+export default {
+  bookNow: `book, reserve, (take|grab|hold|block|use) (it|(this|the) ${room}),
+    (need|want|like|have|get) (this|the) ${room},
+    (make|create|start) an? (new |quick |ad hoc )?(booking|reservation|meeting)`,
+  checkIn: `(check|checking|sign) ((me|us) )?in(to)?, checkin,
+    (i m|i am|we re|we are) (all )?here, (i|we) (ve |have )?arrived,
+    (confirm|start) (my|our|the|this) (meeting|booking|reservation)`,
+  extend: 'extend, prolong, (make it )?longer, more time',
+  end: `end, finish, stop (the|this|my|our) meeting, release, check (us )?out,
+    free (up )?(the|this) room( up)?, (i m|i am|we re|we are) (all )?(done|finished),
+    (we ve|we have) finished, meeting (is|s) (over|done|finished)`,
+  findRoom: `(find|show|search for|look for|looking for) ((me|us) )?(an? )?${room},
+    (another|other|different|free|available|empty|nearest|closest) ${room},
+    ((which|what|is there|are there|is|are) )?(an? |any )?(other |another )?${room} ((that )?(is|are|s) )?(free|available),
+    (what|what else) (is|s) (free|available), somewhere (else|to meet), need a ${room}`,
+  more: 'more, another, extra, additional, add',
+  units: {
+    1: 'minutes?, mins?',
+    15: 'quarters? (of an )?hour',
+    30: 'half (an )?hour',
+    60: 'hours?',
+    90: 'hour and a half',
+  },
+  filler: `please, thanks, thank you, hi, hello, hey, ok, okay, yes, yeah, so, um, uh, er,
+    sidelight, i, we, me, us, you, my, our, it, this, this one, the, a, an, any, d, ll,
+    can, could, would, will, may, like, want, wanna, need, let s, go ahead, give, get,
+    find, show, look, (i m |we re )?looking, search, (where )?(is|are) there, where (is|s),
+    to, for, by, and, of, about, just, now, right, away, here, next, quick, quickly, early,
+    nearby, bit, little, current, ${room}, meeting, booking, reservation, session, call`,
+  lookalikes: `(a|the|this|my|our) (book|reserve|end|finish|release),
+    next (meeting|booking|reservation|session|call|room),
+    (is )?(this|the) room (is |s )?(free|available)`,
+  numbers: {
+    small: `one two three four five six seven eight nine ten eleven twelve thirteen
+      fourteen fifteen sixteen seventeen eighteen nineteen`,
+    tens: 'twenty thirty forty fifty sixty seventy eighty ninety',
+    join: (ten, unit) => `${ten} ${unit}`,
+  },
+};
