@@ -1,0 +1,79 @@
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useOnReturnHome } from '../../hooks/useOnReturnHome';
+import { colors, radii, shadows, spacing, useTheme } from '../../theme';
+import AppText from './AppText';
+import Button from './Button';
+
+/**
+ * Open while rendered. `actions` are Button props. The back key, a tap outside
+ * and the idle return all call `onClose`.
+ */
+const Dialog = ({ title, message, actions = [], onClose, children }) => {
+  const { px, font } = useTheme();
+  useOnReturnHome(onClose);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View style={styles.scrim}>
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
+        />
+        <View
+          style={[
+            styles.dialog,
+            { width: font(720), padding: px(40), gap: px(spacing.xl) },
+          ]}
+        >
+          <ScrollView
+            tabIndex={0}
+            style={styles.body}
+            contentContainerStyle={{ gap: px(spacing.lg) }}
+          >
+            <AppText role="heading" variant="card" numberOfLines={3}>
+              {title}
+            </AppText>
+            {Boolean(message) && (
+              <AppText color={colors.secondary}>{message}</AppText>
+            )}
+            {children}
+          </ScrollView>
+          <View style={styles.actions}>
+            {actions.map(action => (
+              <Button key={action.label} {...action} style={styles.action} />
+            ))}
+          </View>
+        </View>
+      </View>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xl,
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    maxWidth: '100%',
+    maxHeight: '100%',
+    backgroundColor: colors.card,
+    borderRadius: radii.banner,
+    boxShadow: shadows.raised,
+  },
+  body: { flexGrow: 0, outlineWidth: 0, outlineStyle: 'solid' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  action: { flexGrow: 1 },
+});
+
+export default Dialog;

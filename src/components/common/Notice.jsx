@@ -1,0 +1,74 @@
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Notifier } from 'react-native-notifier';
+import { colors, radii, shadows, spacing, useTheme } from '../../theme';
+import AppText from './AppText';
+import IconTile from './IconTile';
+
+const NOTICE_MS = 10_000;
+const HINT_MS = 5_000;
+
+const ICONS = {
+  busy: 'alert-circle-outline',
+  free: 'check',
+  soon: 'information-outline',
+};
+
+const Notice = ({ title, description, tone }) => {
+  const { px, font } = useTheme();
+
+  return (
+    <View style={styles.frame}>
+      <View
+        role="alert"
+        style={[
+          styles.notice,
+          { width: font(840), padding: px(20), gap: px(20) },
+        ]}
+      >
+        <IconTile icon={ICONS[tone]} tone={tone} />
+        <View style={styles.text}>
+          <AppText variant="heading" color={colors.white}>
+            {title}
+          </AppText>
+          {Boolean(description) && (
+            <AppText color={colors.outline} numberOfLines={2}>
+              {description}
+            </AppText>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+};
+
+const show = ({ tone, ...params }) => {
+  Notifier.showNotification({
+    ...params,
+    Component: Notice,
+    componentProps: { tone },
+    onShown: () => AccessibilityInfo.announceForAccessibility(params.title),
+  });
+};
+
+/** Ten seconds each, one after another, so that none is lost. Tones: busy, soon, free. */
+export const showNotice = (title, { description, tone = 'busy' } = {}) =>
+  show({ title, description, tone, duration: NOTICE_MS, queueMode: 'standby' });
+
+/** A brief answer to a tap, ahead of anything waiting. */
+export const showHint = (title, { tone = 'soon' } = {}) =>
+  show({ title, tone, duration: HINT_MS, queueMode: 'immediate' });
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', padding: spacing.xl },
+  notice: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.ink,
+    borderRadius: radii.card,
+    boxShadow: shadows.raised,
+  },
+  text: { flex: 1 },
+});
+
+export default Notice;

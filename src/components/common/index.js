@@ -1,0 +1,18 @@
+export { default as AppText } from './AppText';
+export { default as Button } from './Button';
+export { default as Card } from './Card';
+export { default as Chip } from './Chip';
+export { default as Dialog } from './Dialog';
+export { default as EmptyState } from './EmptyState';
+export { default as Gradient } from './Gradient';
+export { default as Icon } from './Icon';
+export { default as IconTile } from './IconTile';
+export { default as ListRow } from './ListRow';
+export { default as Mark } from './Mark';
+export { showHint, showNotice } from './Notice';
+export { default as Pill } from './Pill';
+export { default as QrCode } from './QrCode';
+export { default as Screen } from './Screen';
+export { default as Skeleton } from './Skeleton';
+export { default as Tappable } from './Tappable';
+export { default as TextField } from './TextField';

@@ -1,0 +1,3 @@
+export * from './metrics';
+export * from './palette';
+export { default as ThemeProvider, useTheme } from './ThemeProvider';
