@@ -1,0 +1,90 @@
+import { Refusal } from './refusal.js';
+
+// OIDC rounds auth_time down to the second, and no two clocks agree exactly.
+const FRESHNESS_SKEW_MS = 5000;
+
+// toLowerCase() would fold look-alikes such as the Kelvin sign into ASCII.
+const foldCase = address => address.replace(/[A-Z]/g, c => c.toLowerCase());
+
+/** The values at a dotted path, in which a name may itself contain dots. */
+export function claimValues(claims, path) {
+  if (Array.isArray(claims)) {
+    return claims.flatMap(item => claimValues(item, path));
+  }
+  if (claims === null || typeof claims !== 'object') {
+    return [];
+  }
+  return Object.entries(claims).flatMap(([name, value]) => {
+    if (name === path) {
+      return [value]
+        .flat()
+        .filter(item => typeof item !== 'object')
+        .map(String);
+    }
+    return path.startsWith(`${name}.`)
+      ? claimValues(value, path.slice(name.length + 1))
+      : [];
+  });
+}
+
+function whyNotByClaim({ adminClaim, adminValues }, identity) {
+  if (adminClaim === 'email' && !identity.emailVerified) {
+    return 'The provider has not verified the address.';
+  }
+  const values = claimValues(identity.claims, adminClaim);
+  if (values.length === 0) {
+    return `The provider sent no “${adminClaim}”.`;
+  }
+  return values.some(value => adminValues.includes(value))
+    ? null
+    : `“${adminClaim}” holds none of the admin values.`;
+}
+
+function whyNotByAddress({ adminEmails }, { email, emailVerified }) {
+  if (!email || !adminEmails.map(foldCase).includes(foldCase(email))) {
+    return 'The address is not on the admin list.';
+  }
+  return emailVerified ? null : 'The provider has not verified the address.';
+}
+
+/** Why this person is not an admin, or null if they are one. */
+export function adminRefusal(settings, identity) {
+  const reasons = [
+    ...(settings.adminClaim ? [whyNotByClaim(settings, identity)] : []),
+    ...(settings.adminEmails.length
+      ? [whyNotByAddress(settings, identity)]
+      : []),
+  ];
+  if (reasons.includes(null)) {
+    return null;
+  }
+  if (identity.withheldClaims.includes(settings.adminClaim)) {
+    return new Refusal(
+      'group_overage',
+      'The account is in too many groups, so the provider left the list out. Use an app role in place of a group.',
+    );
+  }
+  return new Refusal(
+    'admin_required',
+    reasons.join(' ') || 'Nobody has been made an admin.',
+  );
+}
+
+/**
+ * The demand for a fresh sign-in passes through the browser, where it can be
+ * removed, so only the provider's signed time proves that it asked again.
+ */
+export function freshnessRefusal({ authenticatedAt }, startedAt) {
+  if (!Number.isFinite(authenticatedAt)) {
+    return new Refusal(
+      'sign_in_stale',
+      'The provider did not say when the person signed in.',
+    );
+  }
+  return authenticatedAt < startedAt - FRESHNESS_SKEW_MS
+    ? new Refusal(
+        'sign_in_stale',
+        'The provider reused an earlier sign-in and did not ask again.',
+      )
+    : null;
+}

@@ -1,0 +1,155 @@
+import * as client from 'openid-client';
+import { claimValues } from '../adminRule.js';
+import { failed, onRefusal, unavailable } from '../refusal.js';
+import { isGoogle, isSafePage, ourAddresses } from './addresses.js';
+import { refuseOidc } from './oidcErrors.js';
+import { providerFetch } from './providerFetch.js';
+
+const CLOCK_TOLERANCE_SECONDS = 120;
+
+const sendSecret =
+  secret =>
+  (server, ...request) => {
+    const methods = server.token_endpoint_auth_methods_supported ?? [];
+    const method = methods.includes('client_secret_post')
+      ? client.ClientSecretPost
+      : client.ClientSecretBasic;
+    return method(secret)(server, ...request);
+  };
+
+// Nothing is cached: a rotated key works at once, a withdrawn one stops at
+// once, and an outage is noticed before the browser is sent away.
+const discover = ({ outbound, provider, secret }) =>
+  client
+    .discovery(
+      new URL(provider.issuer),
+      provider.clientId,
+      { [client.clockTolerance]: CLOCK_TOLERANCE_SECONDS },
+      sendSecret(secret),
+      {
+        [client.customFetch]: providerFetch(outbound),
+        // The outbound client decides where plain http is allowed.
+        execute: [
+          client.allowInsecureRequests,
+          client.enableNonRepudiationChecks,
+        ],
+      },
+    )
+    .catch(refuseOidc)
+    .catch(({ message }) => {
+      throw unavailable(`The discovery document could not be read. ${message}`);
+    });
+
+export async function inspect(outbound, { issuer, clientId }) {
+  const typed = issuer.replace(/\/\.well-known\/.*/, '');
+  if (!URL.canParse(typed)) {
+    throw failed('The issuer must be a full URL that starts with https://.');
+  }
+  const found = (
+    await discover({ outbound, provider: { issuer: typed, clientId } })
+  ).serverMetadata();
+  if (found.issuer.includes('{tenantid}')) {
+    throw failed(
+      'This issuer accepts every Microsoft organisation. Use the one with your own directory ID in it.',
+    );
+  }
+  if (!isSafePage(found.authorization_endpoint)) {
+    throw failed('The provider has no sign-in page on https.');
+  }
+  return { issuer: found.issuer, clientId };
+}
+
+export async function begin(connection, { state, fresh }) {
+  const configuration = await discover(connection);
+  const checks = {
+    state,
+    nonce: client.randomNonce(),
+    verifier: client.randomPKCECodeVerifier(),
+  };
+  // Okta sends groups only under a scope of that name; others refuse a scope they do not list.
+  const { adminClaim } = connection;
+  const offered = configuration.serverMetadata().scopes_supported ?? [];
+  const scopes = new Set(['openid', 'profile', 'email']);
+  if (offered.includes(adminClaim)) {
+    scopes.add(adminClaim);
+  }
+  const url = client.buildAuthorizationUrl(configuration, {
+    redirect_uri: ourAddresses(connection.serverUrl).redirectUri,
+    scope: [...scopes].join(' '),
+    state,
+    nonce: checks.nonce,
+    code_challenge: await client.calculatePKCECodeChallenge(checks.verifier),
+    code_challenge_method: 'S256',
+    ...(isGoogle(connection.provider.issuer) && { prompt: 'select_account' }),
+    ...(fresh && { prompt: 'login', max_age: '0' }),
+  });
+  return { url: url.href, checks };
+}
+
+const text = value => (typeof value === 'string' && value ? value : null);
+
+// Entra has no email_verified; xms_edov is its word that the domain's owner vouches.
+const vouchesForAddress = claims =>
+  Boolean(text(claims.email)) &&
+  ['true', '1'].includes(String(claims.email_verified ?? claims.xms_edov));
+
+async function readUserinfo(configuration, tokens, adminClaim) {
+  const signed = tokens.claims();
+  const lacksRole = adminClaim && claimValues(signed, adminClaim).length === 0;
+  const complete = !lacksRole && signed.name && vouchesForAddress(signed);
+  if (complete || !configuration.serverMetadata().userinfo_endpoint) {
+    return {};
+  }
+  return client
+    .fetchUserInfo(configuration, tokens.access_token, signed.sub)
+    .catch(refuseOidc)
+    .catch(
+      // A refused userinfo only leaves claims missing, which grants nothing.
+      onRefusal(refusal => {
+        if (
+          refusal.code === 'provider_unavailable' &&
+          (lacksRole || !signed.email)
+        ) {
+          throw refusal;
+        }
+        return {};
+      }),
+    );
+}
+
+export async function finish(connection, answer, checks) {
+  const configuration = await discover(connection);
+  const callback = new URL(ourAddresses(connection.serverUrl).redirectUri);
+  callback.search = new URLSearchParams(answer);
+  const tokens = await client
+    .authorizationCodeGrant(configuration, callback, {
+      expectedState: checks.state,
+      expectedNonce: checks.nonce,
+      pkceCodeVerifier: checks.verifier,
+    })
+    .catch(refuseOidc);
+
+  const signed = tokens.claims();
+  const extra = await readUserinfo(
+    configuration,
+    tokens,
+    connection.adminClaim,
+  );
+  const { nonce, at_hash, c_hash, sid, ...claims } = { ...extra, ...signed };
+  // An address and the word that it is verified must come from the same source.
+  const voucher = [signed, extra].find(vouchesForAddress);
+  claims.email = voucher?.email ?? claims.email;
+  return {
+    issuer: signed.iss,
+    subject: signed.sub,
+    name: text(claims.name) ?? text(claims.preferred_username),
+    email: text(claims.email),
+    emailVerified: Boolean(voucher) && signed.email_verified !== false,
+    authenticatedAt: signed.auth_time * 1000,
+    claims,
+    withheldClaims: [
+      ...Object.keys(claims._claim_names ?? {}),
+      ...(claims.hasgroups ? ['groups'] : []),
+    ],
+  };
+}
