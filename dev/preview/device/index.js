@@ -6,6 +6,7 @@ import { recorder } from './recorder.js';
 import Scanner from './Scanner.jsx';
 import { secrets, storage } from './storage.js';
 import { clock, timers } from './time.js';
+import { touch } from './touch.js';
 
 const lifecycle = {
   onForeground: listener => {
@@ -47,4 +48,5 @@ export const device = {
   speech,
   storage,
   timers,
+  touch,
 };

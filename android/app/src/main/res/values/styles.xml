@@ -1,0 +1,8 @@
+<resources>
+    <!-- Always light: the screen's colours are the room's status. -->
+    <style name="AppTheme" parent="Theme.AppCompat.Light.NoActionBar">
+        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="android:windowBackground">@color/ground</item>
+        <item name="colorAccent">@color/brand</item>
+    </style>
+</resources>
