@@ -3,21 +3,28 @@ import { LANGUAGES } from '@sidelight/rules';
 import fc from 'fast-check';
 import { COMMANDS, readIntent } from '../../src/voice/intent/readIntent.js';
 
-const phrases = readFileSync(new URL('phrases.txt', import.meta.url), 'utf8')
-  .trim()
-  .split('\n\n')
-  .slice(1)
-  .flatMap(section => {
-    const [heading, ...lines] = section.split('\n');
-    const [language, intent] = heading.slice(1, -1).split(' ');
-    return lines.map(line => {
-      const [text, minutes] = line.split(' = ');
-      const durationMin = minutes ? Number(minutes) : null;
-      return { language, text, intent, durationMin };
+const load = file =>
+  readFileSync(new URL(file, import.meta.url), 'utf8')
+    .trim()
+    .split('\n\n')
+    .slice(1)
+    .flatMap(section => {
+      const [heading, ...lines] = section.split('\n');
+      const [language, intent] = heading.slice(1, -1).split(' ');
+      return lines.map(line => {
+        const [text, minutes] = line.split(' = ');
+        const durationMin = minutes ? Number(minutes) : null;
+        return { language, text, intent, durationMin };
+      });
     });
-  });
+const phrases = load('phrases.txt');
 const commands = phrases.filter(({ intent }) => intent !== 'unknown');
 const unknown = { intent: 'unknown', durationMin: null };
+const read = ({ language, text }) => ({
+  language,
+  text,
+  ...readIntent(text, language),
+});
 const seeded = { seed: 11, numRuns: 1000 };
 
 describe.each(LANGUAGES)('%s', language => {
@@ -26,14 +33,19 @@ describe.each(LANGUAGES)('%s', language => {
       phrase => phrase.language === language && phrase.intent === intent,
     );
     expect(expected.length).toBeGreaterThan(4);
-    expect(
-      expected.map(({ text }) => ({
-        language,
-        text,
-        ...readIntent(text, language),
-      })),
-    ).toEqual(expected);
+    expect(expected.map(read)).toEqual(expected);
   });
+});
+
+test('held-out phrases are never misread, and four commands in five are understood', () => {
+  const heldOut = load('heldOutPhrases.txt');
+  const understood = heldOut.filter(
+    ({ text, language }) => readIntent(text, language).intent !== 'unknown',
+  );
+  expect(understood.map(read)).toEqual(understood);
+  expect(understood.length).toBeGreaterThan(
+    0.8 * heldOut.filter(({ intent }) => intent !== 'unknown').length,
+  );
 });
 
 test('a negation or another day, anywhere in a command, makes it unknown', () => {

@@ -1,1 +1,3 @@
-export const screens = {};
+import DeskScanScreen from './DeskScanScreen';
+
+export const screens = { DeskScan: DeskScanScreen };

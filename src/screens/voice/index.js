@@ -1,1 +1,1 @@
-export const VoiceControl = () => null;
+export { default as VoiceControl } from './VoiceControl';
