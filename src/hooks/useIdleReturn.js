@@ -7,20 +7,19 @@ import { activity } from '../navigation/signals';
 const IDLE = MINUTE;
 const SIGN_IN_IDLE = 3 * MINUTE;
 
-// These send people to the browser or a system prompt, and expect them back.
-const LEAVES_THE_APP = ['AdminSignIn', 'DeskScan'];
-
-const currentRoute = () => navigationRef.current?.getCurrentRoute()?.name;
+const isSigningIn = isPaired =>
+  !isPaired || navigationRef.current?.getCurrentRoute()?.name === 'AdminSignIn';
 
 /** Goes home when nobody is there, and on a return to the foreground. Unpaired, home is Setup's first step. */
 export const useIdleReturn = isPaired => {
   const { timers, lifecycle } = useDevice();
 
   useEffect(() => {
-    const start = () => {
-      const isSigningIn = !isPaired || currentRoute() === 'AdminSignIn';
-      return timers.setTimeout(returnHome, isSigningIn ? SIGN_IN_IDLE : IDLE);
-    };
+    const start = () =>
+      timers.setTimeout(
+        returnHome,
+        isSigningIn(isPaired) ? SIGN_IN_IDLE : IDLE,
+      );
     let timer = start();
     const stopListening = activity.subscribe(() => {
       timers.clearTimeout(timer);
@@ -35,7 +34,8 @@ export const useIdleReturn = isPaired => {
   useEffect(
     () =>
       lifecycle.onForeground(() => {
-        if (isPaired && !LEAVES_THE_APP.includes(currentRoute())) {
+        // An admin who is signing in is coming back from the browser.
+        if (!isSigningIn(isPaired)) {
           returnHome();
         }
       }),

@@ -31,6 +31,7 @@ export const createFormat = (i18n, timeZone) => {
 
   return {
     time,
+    shortDate,
     date: formatter({ weekday: 'long', day: 'numeric', month: 'long' }),
     /** The time, with its date unless it falls on the same day as `now`. */
     moment: (instant, now) =>

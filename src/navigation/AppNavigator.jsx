@@ -1,9 +1,13 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { NotifierRoot } from 'react-native-notifier';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useDevice } from '../contexts/DeviceContext';
 import { useIdleReturn } from '../hooks/useIdleReturn';
 import { useKiosk } from '../hooks/useKiosk';
 import LocaleProvider from '../i18n/LocaleProvider';
 import { colors, ThemeProvider } from '../theme';
+import Notices from './Notices';
 import RecoveryBoundary from './RecoveryBoundary';
 import Routes from './Routes';
 import { activity } from './signals';
@@ -15,7 +19,12 @@ const noteTouch = () => {
 
 const AppNavigator = () => {
   const { isPaired, room, tenant, language, largeText } = useKiosk();
+  const { keepAwake } = useDevice();
   useIdleReturn(isPaired);
+
+  useEffect(() => {
+    keepAwake.activate();
+  }, [keepAwake]);
 
   return (
     <LocaleProvider
@@ -24,12 +33,19 @@ const AppNavigator = () => {
       timezone={room?.timezone}
     >
       <ThemeProvider largeText={largeText}>
-        <View style={styles.app} onStartShouldSetResponderCapture={noteTouch}>
-          <RecoveryBoundary>
-            <Routes isPaired={isPaired} />
-          </RecoveryBoundary>
-          <NotifierRoot />
-        </View>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <View
+              style={styles.app}
+              onStartShouldSetResponderCapture={noteTouch}
+            >
+              <RecoveryBoundary>
+                <Routes isPaired={isPaired} />
+              </RecoveryBoundary>
+              <Notices />
+            </View>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
       </ThemeProvider>
     </LocaleProvider>
   );

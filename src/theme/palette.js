@@ -9,8 +9,8 @@ export const colors = {
   muted: '#636D80',
   white: '#FFFFFF',
   shade: 'rgba(0, 0, 0, 0.24)',
-  glaze: 'rgba(255, 255, 255, 0.45)',
-  scrim: 'rgba(17, 24, 39, 0.6)',
+
+  scrim: 'rgba(17, 24, 39, 0.68)',
 };
 
 // `onGradient` is the text on `gradient`; `strong` is the text on `soft` and on white.

@@ -8,11 +8,13 @@ const AppText = ({
   weight = typeScale[variant].weight,
   color = colors.ink,
   center = false,
+  fontSize: fitted,
   style,
   ...textProps
 }) => {
   const { leading, tracking = 0 } = typeScale[variant];
-  const fontSize = useTheme().font(size);
+  const { font } = useTheme();
+  const fontSize = fitted ?? font(size);
 
   return (
     <Text

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Notifier } from 'react-native-notifier';
 import { colors, radii, shadows, spacing, useTheme } from '../../theme';
@@ -13,8 +14,18 @@ const ICONS = {
   soon: 'information-outline',
 };
 
-const Notice = ({ title, description, tone }) => {
+const Notice = ({ title, description, tone, hidden }) => {
   const { px, font } = useTheme();
+  const [gone, setGone] = useState(null);
+
+  useEffect(() => {
+    hidden.then(() => setGone(hidden));
+  }, [hidden]);
+
+  // The notifier only slides a notice off the screen, where a screen reader would still find it.
+  if (gone === hidden) {
+    return null;
+  }
 
   return (
     <View style={styles.frame}>
@@ -41,13 +52,20 @@ const Notice = ({ title, description, tone }) => {
   );
 };
 
+/** Resolves when the notice has left the screen. */
 const show = ({ tone, ...params }) => {
+  let onHidden;
+  const hidden = new Promise(resolve => {
+    onHidden = resolve;
+  });
   Notifier.showNotification({
     ...params,
     Component: Notice,
-    componentProps: { tone },
+    componentProps: { tone, hidden },
+    onHidden,
     onShown: () => AccessibilityInfo.announceForAccessibility(params.title),
   });
+  return hidden;
 };
 
 /** Ten seconds each, one after another, so that none is lost. Tones: busy, soon, free. */
@@ -70,5 +88,3 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
 });
-
-export default Notice;
