@@ -24,26 +24,55 @@ const contentSecurityPolicy = nonce =>
     "frame-ancestors 'none'",
   ].join('; ');
 
-export default ({ consoleDir = BUILT_CONSOLE }) => ({
-  rootRoutes: async app => {
-    await app.register(fastifyStatic, {
-      root: join(consoleDir, 'assets'),
-      prefix: '/assets/',
-      decorateReply: false,
-      immutable: true,
-      maxAge: '365d',
-    });
+const NOT_BUILT =
+  'The console is not built. Run "npm run build" on the server, then reload.';
 
-    for (const [url, file] of Object.entries(PAGES)) {
-      app.get(url, { schema: { hide: true } }, async (request, reply) => {
-        const html = await readFile(join(consoleDir, file), 'utf8');
-        const nonce = randomBytes(16).toString('hex');
-        return reply
-          .type('text/html; charset=utf-8')
-          .header('cache-control', 'no-store')
-          .header('content-security-policy', contentSecurityPolicy(nonce))
-          .send(html.replaceAll('CSP_NONCE', nonce));
-      });
+// The pages are the same for every tenant and hold no data: they learn from the
+// API that a tenant is unknown or suspended, and say so in their own words.
+const open = { config: { access: ['public'] }, schema: { hide: true } };
+
+const sendPage = async (reply, file) => {
+  const nonce = randomBytes(16).toString('hex');
+  reply.header('cache-control', 'no-store');
+  try {
+    const html = await readFile(file, 'utf8');
+    reply
+      .type('text/html; charset=utf-8')
+      .header('content-security-policy', contentSecurityPolicy(nonce));
+    return html.replaceAll('CSP_NONCE', nonce);
+  } catch (error) {
+    if (error.code !== 'ENOENT') {
+      throw error;
     }
+    reply.code(503);
+    return NOT_BUILT;
+  }
+};
+
+export default ({ consoleDir = BUILT_CONSOLE }) => ({
+  async rootRoutes(root) {
+    await root.register(async app => {
+      await app.register(fastifyStatic, {
+        root: resolve(consoleDir, 'assets'),
+        serve: false,
+        suppressWarning: true,
+        immutable: true,
+        maxAge: '365d',
+      });
+      app.get('/assets/:file', open, ({ params }, reply) =>
+        reply.sendFile(params.file),
+      );
+
+      for (const [url, file] of Object.entries(PAGES)) {
+        app.get(url, open, (request, reply) =>
+          sendPage(reply, join(consoleDir, file)),
+        );
+      }
+      for (const url of ['/t/:slug', '/t/:slug/']) {
+        app.get(url, open, ({ params }, reply) =>
+          reply.redirect(`/t/${encodeURIComponent(params.slug)}/console`),
+        );
+      }
+    });
   },
 });
