@@ -30,6 +30,13 @@ export const useCommand = ({ intent, durationMin }, onRun) => {
       { ...schedule, timezone, at },
     );
 
+  // A refusal is final: someone who heard no has left by the time the room frees up.
+  const [refused, setRefused] = useState(null);
+  const current = refused ?? planAt(now);
+  if (current.refusal && !refused) {
+    setRefused(current);
+  }
+
   const quiet = { quiet: true };
   const perform = {
     bookNow: ({ start, end }) =>
@@ -41,7 +48,7 @@ export const useCommand = ({ intent, durationMin }, onRun) => {
   }[intent];
 
   return {
-    plan: planAt(now),
+    plan: current,
     run: () => {
       if (!hasRun.current) {
         hasRun.current = true;

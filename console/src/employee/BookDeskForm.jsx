@@ -1,0 +1,67 @@
+import { NativeSelect, TextInput } from '@mantine/core';
+import { useForm } from '@mantine/form';
+import { DESK_DAYS_AHEAD, shiftDate } from '@sidelight/rules';
+import { useTranslation } from 'react-i18next';
+import { api } from '../api/client.js';
+import FormDialog from '../components/FormDialog.jsx';
+import { requiredChoice } from '../utils/validation.js';
+import FreeDesks from './FreeDesks.jsx';
+import { dayName } from './wording.js';
+
+const BookDeskForm = ({ sites, onClose }) => {
+  const { t } = useTranslation('employee');
+  const usual = sites.find(site => site.isUsual) ?? sites[0];
+  const form = useForm({
+    initialValues: { siteId: usual.id, date: usual.today, deskId: null },
+    validate: { deskId: requiredChoice },
+    onValuesChange: (values, before) => {
+      if (values.siteId !== before.siteId || values.date !== before.date) {
+        form.setFieldValue('deskId', null);
+      }
+    },
+  });
+  const { siteId, date } = form.values;
+  const { today } = sites.find(site => site.id === siteId) ?? usual;
+  const last = shiftDate(today, DESK_DAYS_AHEAD);
+  const isBookable = date >= today && date <= last;
+
+  return (
+    <FormDialog
+      title={t('booking.open')}
+      submitLabel={t('booking.submit')}
+      form={form}
+      onSubmit={({ deskId }) => api.post('/desk-bookings', { deskId, date })}
+      success={({ deskName }) =>
+        t('booking.done', { name: deskName, day: dayName(date) })
+      }
+      onClose={onClose}
+    >
+      {sites.length > 1 && (
+        <NativeSelect
+          size="md"
+          label={t('booking.site')}
+          data={sites.map(({ id, name }) => ({ value: id, label: name }))}
+          {...form.getInputProps('siteId')}
+        />
+      )}
+      <TextInput
+        type="date"
+        size="md"
+        label={t('booking.day')}
+        min={today}
+        max={last}
+        {...form.getInputProps('date')}
+        error={!isBookable && t('booking.dayRange', { last: dayName(last) })}
+      />
+      {isBookable && (
+        <FreeDesks
+          siteId={siteId}
+          date={date}
+          {...form.getInputProps('deskId')}
+        />
+      )}
+    </FormDialog>
+  );
+};
+
+export default BookDeskForm;

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { api } from '../api/client.js';
+import ConfirmDialog from '../components/ConfirmDialog.jsx';
+import { dayName } from './wording.js';
+
+const CancelDialog = ({ booking, onClose }) => {
+  const { t } = useTranslation('employee');
+
+  return (
+    <ConfirmDialog
+      title={t('cancelling.title')}
+      confirmLabel={t('cancelling.button')}
+      cancelLabel={t('cancelling.keep')}
+      success={t('cancelling.done')}
+      onConfirm={() => api.delete(`/desk-bookings/${booking.id}`)}
+      onClose={onClose}
+    >
+      {t('cancelling.body', {
+        name: booking.deskName,
+        day: dayName(booking.date),
+      })}
+    </ConfirmDialog>
+  );
+};
+
+export default CancelDialog;
