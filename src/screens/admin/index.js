@@ -1,1 +1,11 @@
-export const screens = {};
+import AdminPanelScreen from './AdminPanelScreen';
+import AdminSignInScreen from './AdminSignInScreen';
+import FleetStatusScreen from './FleetStatusScreen';
+import ReassignScreen from './ReassignScreen';
+
+export const screens = {
+  AdminSignIn: AdminSignInScreen,
+  AdminPanel: AdminPanelScreen,
+  FleetStatus: FleetStatusScreen,
+  Reassign: ReassignScreen,
+};

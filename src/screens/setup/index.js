@@ -1,1 +1,9 @@
-export const screens = {};
+import RoomPickScreen from './RoomPickScreen';
+import ServerScreen from './ServerScreen';
+import SignInScreen from './SignInScreen';
+
+export const screens = {
+  Server: ServerScreen,
+  SignIn: SignInScreen,
+  RoomPick: RoomPickScreen,
+};

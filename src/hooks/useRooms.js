@@ -1,0 +1,4 @@
+import { listRooms } from '../services/adminService';
+import { useAdminQuery } from './useAdminSession';
+
+export const useRooms = session => useAdminQuery(session, 'rooms', listRooms);
