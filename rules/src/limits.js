@@ -20,11 +20,14 @@ export const RANGE = {
   autoReleaseMinutes: { minimum: 1, maximum: 120 },
 };
 
+export const IMPORT_LIMITS = { bytes: 2 ** 20, rows: 5000 };
+
 export const DEFAULT_RELEASE_MINUTES = 10;
 export const MAX_PAGE_SIZE = 500;
 export const MAX_DIAGNOSTICS_PER_HEARTBEAT = 50;
 export const MAX_TAP_AGE = 7 * DAY;
 export const HEARTBEAT_INTERVAL = MINUTE;
 export const MISSED_HEARTBEATS = 3;
+export const LOW_BATTERY_PCT = 20;
 
 export const WEB_LINK = /^[Hh][Tt][Tt][Pp][Ss]?:\/\/[^\s/]\S*$/;

@@ -1,0 +1,67 @@
+import postgres from 'postgres';
+import { accessRefused } from './problems.js';
+
+export const TENANT_ROLE = 'sidelight_tenant';
+export const CHANNEL = 'sidelight';
+
+export const connect = (databaseUrl, options) =>
+  postgres(databaseUrl, {
+    onnotice: false,
+    connect_timeout: 5,
+    transform: { ...postgres.camel, json: false, undefined: null },
+    // A date has no zone, so it stays YYYY-MM-DD.
+    types: {
+      day: { to: 1082, from: [1082], serialize: String, parse: String },
+    },
+    ...options,
+  });
+
+const explainRefusal = error => {
+  throw error.code === 'SL001' ? accessRefused(error.message) : error;
+};
+
+/**
+ * The one way into tenant data. The pool's connections hold the restricted role
+ * for life, so a query outside `read` and `transact` sees no row.
+ */
+export const openDatabase = (settings, listeners) => {
+  const pool = connect(settings.databaseUrl, {
+    max: settings.databasePoolSize,
+    connection: {
+      role: TENANT_ROLE,
+      application_name: 'sidelight',
+      jit: 'off',
+    },
+  });
+
+  const asTenant = (tenantId, credentialId = null) => {
+    const enter = sql => sql`select enter_tenant(${tenantId}, ${credentialId})`;
+    return {
+      tenantId,
+
+      /** One round trip. `build(sql)` returns a query, or an array of them. */
+      async read(build) {
+        const queries = build(pool);
+        const results = await pool
+          .batch([enter(pool)].concat(queries))
+          .catch(explainRefusal);
+        return Array.isArray(queries) ? results.slice(1) : results[1];
+      },
+
+      /** `tx.publish({ type, data })` runs every listener in the transaction. */
+      transact: work =>
+        pool
+          .begin(async tx => {
+            tx.tenantId = tenantId;
+            tx.publish = event =>
+              Promise.all(listeners.map(listener => listener(tx, event)));
+            const entering = enter(tx).execute();
+            const working = (async () => work(tx))();
+            return (await Promise.all([entering, working]))[1];
+          })
+          .catch(explainRefusal),
+    };
+  };
+
+  return { pool, asTenant };
+};

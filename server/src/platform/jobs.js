@@ -1,0 +1,62 @@
+import { EventEmitter, once } from 'node:events';
+import { Logger, run } from 'graphile-worker';
+import { MINUTE } from '@sidelight/rules';
+import { connect } from './database.js';
+
+const CONCURRENT_JOBS = 24;
+
+// Features enqueue with the SQL function enqueue_job, inside their transaction.
+const asTenantTask = (task, asTenant) => async (payload, helpers) => {
+  const { job } = helpers;
+  try {
+    await task(asTenant(payload.tenantId), payload, job);
+  } catch (error) {
+    if (error.code === 'tenant_suspended') {
+      // Waiting out a suspension costs the job none of its attempts.
+      await helpers.addJob(job.task_identifier, payload, {
+        runAt: new Date(Date.now() + MINUTE),
+        queueName: await helpers.getQueueName(),
+        jobKey: job.key ?? undefined,
+        maxAttempts: job.max_attempts,
+      });
+    } else if (error.code !== 'unauthorized') {
+      throw error;
+    }
+  }
+};
+
+export const startJobs = async ({ settings, asTenant, log }, tasks) => {
+  const events = new EventEmitter();
+  const created = once(events, 'pool:create');
+  const runner = await run({
+    connectionString: settings.databaseUrl,
+    maxPoolSize: 4,
+    concurrency: CONCURRENT_JOBS,
+    pollInterval: 1000,
+    noHandleSignals: true,
+    parsedCronItems: [],
+    events,
+    // One query fetches for all workers, where each would otherwise poll.
+    preset: { worker: { localQueue: { size: 1 } } },
+    logger: new Logger(() => (level, message) => {
+      if (level === 'error') {
+        log.warn(message);
+      }
+    }),
+    taskList: Object.fromEntries(
+      Object.entries(tasks).map(([name, task]) => [
+        name,
+        asTenantTask(task, asTenant),
+      ]),
+    ),
+  });
+
+  // A connection in the pool's name tells other processes that its jobs are
+  // still being worked on. Listening keeps it open, and reopens it.
+  const [{ workerPool }] = await created;
+  const presence = connect(settings.databaseUrl, {
+    connection: { application_name: workerPool.id },
+  });
+  await presence.listen(workerPool.id, () => {});
+  return { stop: () => runner.stop().finally(() => presence.end()) };
+};

@@ -1,0 +1,14 @@
+import { Problem } from '../platform/problems.js';
+
+const TAKEN = {
+  rooms_name: 'This site already has a room of that name.',
+  sites_name: 'There is already a site of that name.',
+};
+
+export const explainTakenName = error => {
+  const detail = TAKEN[error.constraint_name];
+  throw detail ? new Problem(409, 'name_taken', detail) : error;
+};
+
+export const counted = (count, noun) =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;
