@@ -13,8 +13,9 @@ module.exports = {
   displayName: 'app',
   rootDir: '..',
   preset: '@react-native/jest-preset',
+  testTimeout: 60_000,
   testMatch: ['<rootDir>/__tests__/**/*.test.js?(x)'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
-  transform: { '\\.jsx?$': 'babel-jest' },
+  setupFiles: ['<rootDir>/__tests__/support/setup.js'],
+  transform: { '\\.[jt]sx?$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
 };

@@ -1,9 +1,11 @@
+import { backoff } from '../services/backoff';
 import { wiped } from './createStore';
 import { connectionChanged, connectionSlice } from './slices/connectionSlice';
 import {
   configReceived,
   paired,
   toConfig,
+  tokenAccepted,
   tokenRefused,
 } from './slices/pairingSlice';
 import { readCredentials } from './storedFormat';
@@ -14,15 +16,29 @@ export const createPairing = kiosk => {
   const { device, store, queryClient, persistence, onTrouble } = kiosk;
   const presentConfig = () => store.getState().pairing.config;
   let credentials = null;
+  let failedReads = 0;
   let sync = null;
+  let reread = null;
 
   const disconnect = () => {
+    device.timers.clearTimeout(reread);
     sync?.stop();
-    sync = null;
+    sync = reread = null;
   };
 
   const connect = () => {
-    sync = credentials && startSync(kiosk, credentials, () => wipe('revoked'));
+    if (credentials) {
+      sync = startSync(kiosk, credentials, () => wipe('revoked'));
+    } else if (failedReads > 0) {
+      // Android's keystore can refuse for a while after boot.
+      reread = device.timers.setTimeout(async () => {
+        const found = await readSecret();
+        if (reread !== null) {
+          takeUp(found);
+          connect();
+        }
+      }, backoff(failedReads));
+    }
   };
 
   // Only the same tenant inherits the queue.
@@ -35,6 +51,31 @@ export const createPairing = kiosk => {
     store.dispatch(connectionChanged(connectionSlice.getInitialState()));
     store.dispatch(paired({ serverUrl, config }));
   };
+
+  async function readSecret() {
+    try {
+      const text = await device.secrets.read();
+      const found = text ? readCredentials(text) : null;
+      failedReads = 0;
+      return found;
+    } catch {
+      if (++failedReads === 1) {
+        onTrouble('storage_damaged', 'Could not read the stored device token');
+      }
+      return null;
+    }
+  }
+
+  function takeUp(found) {
+    credentials = found;
+    if (!found && presentConfig()) {
+      store.dispatch(tokenRefused('unknown_token'));
+    } else if (found && found.config.id !== presentConfig()?.id) {
+      adopt(found);
+    } else if (found) {
+      store.dispatch(tokenAccepted());
+    }
+  }
 
   async function wipe(reason) {
     disconnect();
@@ -53,19 +94,7 @@ export const createPairing = kiosk => {
     getApi: () => sync?.api ?? null,
     send: () => sync?.send(),
 
-    async restore() {
-      try {
-        const text = await device.secrets.read();
-        credentials = text ? readCredentials(text) : null;
-      } catch {
-        onTrouble('storage_damaged', 'Could not read the stored device token');
-      }
-      if (!credentials && presentConfig()) {
-        store.dispatch(tokenRefused('unknown_token'));
-      } else if (credentials && credentials.config.id !== presentConfig()?.id) {
-        adopt(credentials);
-      }
-    },
+    restore: async () => takeUp(await readSecret()),
 
     /** `record` is the answer to POST /kiosks. Throws if it cannot be stored. */
     async pair({ serverUrl, kiosk: record }) {

@@ -1,4 +1,5 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
+import { replaceEqualDeep } from '@tanstack/react-query';
 
 /** The part of the server's kiosk record that the tablet keeps: no token. */
 export const toConfig = kiosk => ({
@@ -22,7 +23,7 @@ export const pairingSlice = createSlice({
       unpairedReason: null,
     }),
     configReceived(state, { payload: config }) {
-      state.config = config;
+      state.config = replaceEqualDeep(original(state).config, config);
     },
     tokenRefused(state, { payload: reason }) {
       state.unpairedReason = reason;

@@ -80,8 +80,11 @@ export const startSync = (kiosk, { serverUrl, deviceToken }, onRevoked) => {
       }
     },
     onResync({ isPoll }) {
-      refresher.refresh('schedule');
-      if (!isPoll) {
+      if (isPoll) {
+        refresher.refresh('schedule');
+      } else {
+        // A restarted server may have gained speech, which no version shows.
+        refresher.refresh('config', 'schedule');
         heartbeat.run();
       }
     },
@@ -92,7 +95,6 @@ export const startSync = (kiosk, { serverUrl, deviceToken }, onRevoked) => {
     },
   });
 
-  device.network.watchServer(serverUrl);
   const stops = [
     () => stopper.abort(),
     socket.close,
@@ -104,7 +106,9 @@ export const startSync = (kiosk, { serverUrl, deviceToken }, onRevoked) => {
       if (!isConnected) {
         goOffline();
       }
-      heartbeat.run();
+      if (getState().connection.status !== 'connecting') {
+        heartbeat.run();
+      }
     }),
   ];
   heartbeat.run();
