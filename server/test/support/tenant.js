@@ -4,14 +4,8 @@ import { tenantUrl } from '../../src/platform/settings.js';
 import { createTenant } from '../../src/tenants/createTenant.js';
 import { apiClient } from './apiClient.js';
 
-/** A new tenant, with a full API key as `api` and ways to furnish it. */
-export const addTenant = async ({ acrossTenants, context }, fields) => {
-  const tenant = await createTenant(acrossTenants.sql, {
-    slug: `t-${randomBytes(5).toString('hex')}`,
-    name: 'Example Works',
-    timezone: 'UTC',
-    ...fields,
-  });
+/** A tenant with a new full API key as `api`, and ways to furnish it. */
+export const openTenant = async ({ context }, tenant) => {
   const serverUrl = tenantUrl(context.settings, tenant.slug);
   const db = context.asTenant(tenant.id);
   let roomCount = 0;
@@ -61,3 +55,14 @@ export const addTenant = async ({ acrossTenants, context }, fields) => {
     },
   };
 };
+
+export const addTenant = async (platform, fields) =>
+  openTenant(
+    platform,
+    await createTenant(platform.acrossTenants.sql, {
+      slug: `t-${randomBytes(5).toString('hex')}`,
+      name: 'Example Works',
+      timezone: 'UTC',
+      ...fields,
+    }),
+  );
