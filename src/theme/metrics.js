@@ -28,7 +28,7 @@ export const fonts = {
 };
 
 export const typeScale = {
-  status: { size: 148, weight: 'extraBold', leading: 1.2, tracking: -0.03 },
+  status: { size: 148, weight: 'extraBold', leading: 1.28, tracking: -0.03 },
   display: { size: 56, weight: 'extraBold', leading: 1.2, tracking: -0.02 },
   title: { size: 40, weight: 'extraBold', leading: 1.2, tracking: -0.015 },
   card: { size: 30, weight: 'extraBold', leading: 1.25 },

@@ -37,7 +37,7 @@ const Dialog = ({ title, message, actions = [], onClose, children }) => {
             style={styles.body}
             contentContainerStyle={{ gap: px(spacing.lg) }}
           >
-            <AppText role="heading" variant="card" numberOfLines={3}>
+            <AppText role="heading" variant="card">
               {title}
             </AppText>
             {Boolean(message) && (

@@ -15,7 +15,7 @@ const ICONS = {
 };
 
 const Notice = ({ title, description, tone, hidden }) => {
-  const { px, font } = useTheme();
+  const { px } = useTheme();
   const [gone, setGone] = useState(null);
 
   useEffect(() => {
@@ -31,10 +31,7 @@ const Notice = ({ title, description, tone, hidden }) => {
     <View style={styles.frame}>
       <View
         role="alert"
-        style={[
-          styles.notice,
-          { width: font(840), padding: px(20), gap: px(20) },
-        ]}
+        style={[styles.notice, { padding: px(20), gap: px(20) }]}
       >
         <IconTile icon={ICONS[tone]} tone={tone} />
         <View style={styles.text}>
@@ -77,9 +74,8 @@ export const showHint = (title, { tone = 'soon' } = {}) =>
   show({ title, tone, duration: HINT_MS, queueMode: 'immediate' });
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', padding: spacing.xl },
+  frame: { paddingTop: spacing.xl },
   notice: {
-    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     backgroundColor: colors.ink,

@@ -2,6 +2,9 @@ import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { colors, useTheme } from '../../theme';
 
+// A link too long for any QR code must not take the screen down.
+const leaveBlank = () => {};
+
 const QrCode = ({ value, label, size = 320 }) => {
   const side = useTheme().px(size);
 
@@ -13,6 +16,7 @@ const QrCode = ({ value, label, size = 320 }) => {
         size={side}
         quietZone={side / 16}
         ecl="L"
+        onError={leaveBlank}
         color={colors.ink}
       />
     </View>

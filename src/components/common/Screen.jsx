@@ -27,6 +27,7 @@ const Screen = ({
   const { px, largeText } = useTheme();
   const gutter = { paddingHorizontal: px(largeText ? 40 : 72) };
   const edge = px(largeText ? spacing.xl : 44);
+  const longTitle = largeText ? 'button' : 'card';
   const gap = px(spacing.xl);
   const content = [
     gutter,
@@ -54,7 +55,7 @@ const Screen = ({
           <View style={styles.fill}>
             <AppText
               role="heading"
-              variant={title.length > 40 ? 'card' : 'title'}
+              variant={title.length > 40 ? longTitle : 'title'}
               numberOfLines={3}
             >
               {title}

@@ -43,7 +43,7 @@ const JoinButton = ({ booking, iconOnly = false }) => {
                 color={colors.secondary}
                 numberOfLines={2}
               >
-                {booking.joinUrl}
+                {booking.joinUrl.split('/')[2]}
               </AppText>
             </View>
           </View>

@@ -17,48 +17,58 @@ import MeetingFlags from './MeetingFlags';
 const MeetingCard = ({ booking, status, onCheckIn }) => {
   const { t } = useTranslation('room');
   const { navigate } = useNavigation();
-  const { px, largeText, compact } = useTheme();
+  const { px, font, largeText, compact } = useTheme();
   const { title, times, organiser } = useMeetingWords(booking);
-  const facts = dotted(
-    times,
-    organiser,
-    booking.status === 'checkedIn' && t('meeting.checkedIn'),
-  );
+  const checkedIn = booking.status === 'checkedIn' && t('meeting.checkedIn');
+  const facts = largeText
+    ? dotted(times, organiser || checkedIn)
+    : dotted(times, organiser, checkedIn);
+  const open = () => navigate('MeetingDetail', { bookingId: booking.id });
   const padding = px(largeText ? spacing.lg : spacing.xl);
 
   return (
-    <Card padding={0} style={[styles.card, { paddingRight: padding }]}>
+    <Card padding={0} style={styles.card}>
       <Tappable
         label={`${t('meeting.details')}: ${title}, ${facts}`}
-        onPress={() => navigate('MeetingDetail', { bookingId: booking.id })}
+        onPress={open}
         style={[
           styles.summary,
           { paddingVertical: padding, paddingLeft: px(spacing.xl) },
         ]}
       >
         <View style={styles.wrap}>
-          <View style={[styles.words, { flexBasis: px(280) }]}>
+          <View style={[styles.words, { flexBasis: font(280) }]}>
             <AppText
               variant={largeText || title.length > 24 ? 'heading' : 'card'}
               numberOfLines={largeText ? 1 : 2}
             >
               {title}
             </AppText>
-            <AppText color={colors.secondary} numberOfLines={1}>
+            <AppText color={colors.secondary} numberOfLines={2}>
               {facts}
             </AppText>
           </View>
           <MeetingFlags booking={booking} status={status} />
         </View>
-        {!onCheckIn && <Icon name="chevron-right" size={largeText ? 28 : 40} />}
       </Tappable>
       <JoinButton booking={booking} iconOnly={largeText || compact} />
-      {onCheckIn && (
+      {onCheckIn ? (
         <Button
           icon={largeText ? null : 'check'}
           label={t('actions.checkIn')}
           onPress={onCheckIn}
+          style={{ marginRight: padding }}
         />
+      ) : (
+        <Tappable
+          aria-hidden
+          tabIndex={-1}
+          label={t('meeting.details')}
+          onPress={open}
+          style={[styles.chevron, { paddingRight: padding }]}
+        >
+          <Icon name="chevron-right" size={largeText ? 28 : 40} />
+        </Tappable>
       )}
     </Card>
   );
@@ -79,6 +89,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
+  chevron: { alignSelf: 'stretch', justifyContent: 'center' },
   words: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
 });
 

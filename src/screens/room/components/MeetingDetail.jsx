@@ -65,8 +65,8 @@ const MeetingDetail = ({ booking, status }) => {
       )}
       {isEnding && canEnd && (
         <Dialog
-          title={t('end.question', { title })}
-          message={t('end.consequence', { name: status.room.name })}
+          title={t('end.question')}
+          message={t('end.consequence', { title, name: status.room.name })}
           onClose={keep}
           actions={[
             { label: t('end.keep'), variant: 'secondary', onPress: keep },

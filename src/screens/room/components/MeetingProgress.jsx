@@ -60,7 +60,7 @@ const MeetingProgress = ({ booking, status }) => {
 
   return (
     <Card
-      padding={largeText ? 20 : 40}
+      padding={largeText ? 28 : 40}
       style={[styles.card, { gap: px(largeText ? 12 : 20) }]}
     >
       <View style={styles.top}>

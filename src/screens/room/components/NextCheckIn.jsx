@@ -8,17 +8,23 @@ import NextMeeting from './NextMeeting';
 /** Lets the next meeting check in while the one before it still has the banner. */
 const NextCheckIn = ({ booking, onCheckIn }) => {
   const { t } = useTranslation('room');
-  const { px, target } = useTheme();
+  const { px, target, largeText } = useTheme();
   const { title } = useMeetingWords(booking);
 
   return (
     <Card
       padding={spacing.sm}
-      style={[styles.row, { paddingLeft: px(spacing.xl) }]}
+      style={[
+        styles.row,
+        {
+          paddingLeft: px(spacing.xl),
+          paddingRight: px(largeText ? spacing.lg : spacing.xl),
+        },
+      ]}
     >
       <NextMeeting booking={booking} />
       <Button
-        icon="check"
+        icon={largeText ? null : 'check'}
         label={t('actions.checkIn')}
         aria-label={`${t('actions.checkIn')}, ${title}`}
         onPress={onCheckIn}

@@ -12,13 +12,15 @@ import HourGrid from './HourGrid';
 const Timeline = ({ entries, day, now, onOpen }) => {
   const { t } = useTranslation('room');
   const format = useFormat();
-  const { px, font } = useTheme();
+  const { font } = useTheme();
   const gutter = font(16) * 4;
   const row = font(16) * 2;
   const blocks = inLanes(entries);
   const hourHeight = hourHeightFor(blocks, font(16) * 5.5, row);
   const yOf = time => row / 2 + ((time - day.start) / HOUR) * hourHeight;
-  const viewTop = Math.max(0, yOf(now) - px(168));
+  // The view starts on the hour before this one.
+  const viewTop =
+    Math.max(0, Math.floor((now - day.start) / HOUR) - 1) * hourHeight;
   const following = useFollowingScroll(viewTop);
 
   const openNearest = ({ nativeEvent: { locationY } }) => {
