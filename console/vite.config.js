@@ -14,6 +14,13 @@ export default defineConfig({
     assetsInlineLimit: 0,
     rolldownOptions: {
       input: [resolve(root, 'console.html'), resolve(root, 'desk.html')],
+      output: {
+        codeSplitting: {
+          groups: [
+            { name: 'react', test: /node_modules[\\/]react(-dom)?[\\/]/ },
+          ],
+        },
+      },
     },
   },
 });

@@ -1,8 +1,10 @@
+import { MAX_PAGE_SIZE } from '@sidelight/rules';
 import axios from 'axios';
 import i18next from 'i18next';
 
 /** `/t/SLUG`, taken from the address this page was served at. */
 export const tenantPath = window.location.pathname.split('/', 3).join('/');
+export const tenantUrl = window.location.origin + tenantPath;
 
 /** A refusal in the API's own words, or `unreachable` for anything else. */
 class ApiError extends Error {
@@ -37,3 +39,18 @@ api.interceptors.response.use(
   response => response.data,
   error => Promise.reject(new ApiError(error)),
 );
+
+/** Follows a list's cursors to its end. */
+export const getAll = async (path, { params, signal } = {}) => {
+  const items = [];
+  let cursor;
+  do {
+    const page = await api.get(path, {
+      params: { ...params, limit: MAX_PAGE_SIZE, cursor },
+      signal,
+    });
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return items;
+};

@@ -1,9 +1,8 @@
 import { notifications } from '@mantine/notifications';
-import { MAX_PAGE_SIZE } from '@sidelight/rules';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import i18next from 'i18next';
 import { useState } from 'react';
-import { api } from './client.js';
+import { api, getAll } from './client.js';
 import { queryClient, SESSION_PATH } from './queryClient.js';
 
 const PAGE_SIZE = 50;
@@ -56,19 +55,7 @@ export const useList = (path, params = {}, options = {}) => {
 export const useAll = (path, params = {}, options = {}) =>
   useQuery({
     queryKey: [path, params, 'all'],
-    queryFn: async ({ signal }) => {
-      const items = [];
-      let cursor;
-      do {
-        const page = await api.get(path, {
-          params: { ...params, limit: MAX_PAGE_SIZE, cursor },
-          signal,
-        });
-        items.push(...page.items);
-        cursor = page.nextCursor;
-      } while (cursor);
-      return items;
-    },
+    queryFn: ({ signal }) => getAll(path, { params, signal }),
     ...options,
   });
 

@@ -4,11 +4,15 @@ import { useAction } from '../api/hooks.js';
 import Dialog from './Dialog.jsx';
 import Message from './Message.jsx';
 
-/** Asks before `onConfirm()` does what cannot be undone. */
+/**
+ * Asks before `onConfirm({ force })` does what cannot be undone. With
+ * `forceLabel`, an `in_use` refusal becomes a warning and a second question.
+ */
 const ConfirmDialog = ({
   title,
   confirmLabel,
   cancelLabel,
+  forceLabel,
   onConfirm,
   onClose,
   success,
@@ -16,18 +20,22 @@ const ConfirmDialog = ({
 }) => {
   const { t } = useTranslation();
   const action = useAction(onConfirm, { success, inlineError: true });
+  const force = Boolean(forceLabel) && action.error?.code === 'in_use';
+
+  const confirm = event => {
+    // The second half of a double click must not answer the second question.
+    if (event.detail < 2) {
+      action.mutate({ force }, { onSuccess: () => onClose() });
+    }
+  };
 
   const buttons = (
     <>
       <Button variant="default" onClick={onClose} data-autofocus>
         {cancelLabel ?? t('cancel')}
       </Button>
-      <Button
-        color="red"
-        loading={action.isPending}
-        onClick={() => action.mutate(undefined, { onSuccess: () => onClose() })}
-      >
-        {confirmLabel}
+      <Button color="red" loading={action.isPending} onClick={confirm}>
+        {force ? forceLabel : confirmLabel}
       </Button>
     </>
   );
@@ -37,7 +45,11 @@ const ConfirmDialog = ({
       <Text component="div" size="sm">
         {children}
       </Text>
-      {action.isError && <Message tone="error">{action.error.message}</Message>}
+      {action.isError && (
+        <Message tone={force ? 'warning' : 'error'}>
+          {action.error.message}
+        </Message>
+      )}
     </Dialog>
   );
 };

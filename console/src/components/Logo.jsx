@@ -1,24 +1,13 @@
 import { Group, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
+import mark from '../../../assets/mark.svg';
 
-const Logo = ({ color = 'blue.9' }) => {
+const Logo = () => {
   const { t } = useTranslation();
   return (
-    <Group gap={10} c={color} wrap="nowrap">
-      <svg aria-hidden viewBox="0 0 32 32" width={24} height={24}>
-        <rect
-          x="1.75"
-          y="1.75"
-          width="17"
-          height="28.5"
-          rx="4"
-          fill="none"
-          stroke="currentColor"
-          strokeWidth="3.5"
-        />
-        <rect x="24" width="8" height="32" rx="4" fill="currentColor" />
-      </svg>
-      <Text span fz={21} fw={800}>
+    <Group gap={8} wrap="nowrap">
+      <img src={mark} alt="" width={28} height={28} />
+      <Text span c="blue.9" fz={21} fw={800}>
         {t('product')}
       </Text>
     </Group>

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@sidelight/rules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { common } from './common.js';
@@ -12,3 +13,7 @@ export const startI18n = namespaces =>
     // React escapes what it draws.
     interpolation: { escapeValue: false },
   });
+
+/** The tablets' languages, as the options of a select. */
+export const languageOptions = () =>
+  LANGUAGES.map(value => ({ value, label: i18next.t(`languages.${value}`) }));

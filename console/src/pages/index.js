@@ -1,9 +1,11 @@
+import * as apiKeys from './api-keys/index.js';
 import * as calendars from './calendars/index.js';
 import * as desks from './desks/index.js';
 import * as fleet from './fleet/index.js';
 import * as rooms from './rooms/index.js';
 import * as settings from './settings/index.js';
 import * as signOn from './sign-on/index.js';
+import * as sites from './sites/index.js';
 import * as webhooks from './webhooks/index.js';
 
 /*
@@ -12,8 +14,8 @@ import * as webhooks from './webhooks/index.js';
  * namespace; and optionally `Notice`, a banner for every page.
  */
 const groups = {
-  workplace: { fleet, rooms, desks, calendars },
-  organisation: { settings, webhooks, 'sign-on': signOn },
+  workplace: { fleet, rooms, desks, sites, calendars },
+  organisation: { settings, 'api-keys': apiKeys, webhooks, 'sign-on': signOn },
 };
 
 const areas = Object.entries(groups).flatMap(([group, members]) =>

@@ -11,3 +11,10 @@ export const formatDateTime = formatter({
   dateStyle: 'medium',
   timeStyle: 'short',
 });
+
+/** Whether text is a real YYYY-MM-DD date of this millennium. */
+export const isDate = text =>
+  /^2\d{3}-\d\d-\d\d$/.test(text) &&
+  Boolean(new Date(text).toJSON()?.startsWith(text));
+
+export const formatZone = zone => zone.replaceAll('_', ' ');

@@ -1,9 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import fastifyStatic from '@fastify/static';
 
-const BUILT_CONSOLE = resolve(import.meta.dirname, '../../../console/dist');
+const BUILT_CONSOLE = fileURLToPath(
+  new URL('../../../console/dist', import.meta.url),
+);
 
 const PAGES = {
   '/t/:slug/console': 'console.html',

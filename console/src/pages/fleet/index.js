@@ -1,3 +1,12 @@
-export const pages = [];
+import { mdiTabletDashboard } from '@mdi/js';
+import FleetPage from './FleetPage.jsx';
 
-export const text = {};
+export { text } from './text.js';
+
+export const pages = [
+  {
+    path: '/fleet',
+    Component: FleetPage,
+    nav: { labelKey: 'title', icon: mdiTabletDashboard },
+  },
+];

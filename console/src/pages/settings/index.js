@@ -1,3 +1,21 @@
-export const pages = [];
+import { mdiCogOutline } from '@mdi/js';
+import SettingsPage from './SettingsPage.jsx';
 
-export const text = {};
+export const pages = [
+  {
+    path: '/settings',
+    Component: SettingsPage,
+    nav: { labelKey: 'title', icon: mdiCogOutline },
+  },
+];
+
+export const text = {
+  title: 'Settings',
+  lead: 'These apply to every site.',
+  name: 'Organisation name',
+  nameHint: 'Shown when people sign in.',
+  language: 'Default language',
+  languageHint: 'For every tablet that has no language of its own.',
+  address: 'Server address for tablets',
+  saved: 'Settings saved.',
+};

@@ -1,0 +1,26 @@
+import { dayRange, toMs } from '@sidelight/rules';
+import i18next from 'i18next';
+import { formatDateTime, formatTime } from '../../utils/time.js';
+
+const t = (key, values) => i18next.t(key, { ns: 'rooms', ...values });
+
+export const placeOf = ({ floor, zone }) =>
+  [t('floor', { floor }), zone].filter(Boolean).join(', ');
+
+export const titleOf = booking => booking.title || t('day.untitled');
+
+/** A booking's times as seen from `date`; an end on another day is dated. */
+export const timesOf = (booking, date, timezone) => {
+  if (booking.isAllDay) {
+    return t('day.allDay');
+  }
+  const day = dayRange(date, timezone);
+  return [booking.start, booking.end]
+    .map(toMs)
+    .map(time =>
+      time >= day.start && time <= day.end
+        ? formatTime(time, timezone)
+        : formatDateTime(time, timezone),
+    )
+    .join(' – ');
+};

@@ -1,0 +1,2 @@
+export const siteOptions = sites =>
+  sites.map(({ id, name }) => ({ value: id, label: name }));
