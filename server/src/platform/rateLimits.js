@@ -1,12 +1,13 @@
 import rateLimit from '@fastify/rate-limit';
+import { Problem } from './problems.js';
 
 const REMEMBERED_KEYS = 100_000;
 
 const byAddress = request =>
-  `${request.tenant.id} ${rateLimit.normalizeIP(request.ip ?? '')}`;
+  `${request.tenant?.id} ${rateLimit.normalizeIP(request.ip ?? '')}`;
 
 /** Requests a minute on each process, as multiples of RATE_LIMIT_PER_MINUTE. */
-export const ALLOWANCES = {
+const ALLOWANCES = {
   credential: {
     times: 1,
     from: 'with this credential',
@@ -26,13 +27,13 @@ export const ALLOWANCES = {
 };
 
 const anonymousAllowance = request => {
-  if (request.routeOptions.url?.includes('/auth/')) {
-    return 'signIn';
+  if (request.refusal && request.refusal.code !== 'tenant_suspended') {
+    return 'failed';
   }
-  return request.headers.authorization ? 'failed' : 'anonymous';
+  return request.routeOptions.url.includes('/auth/') ? 'signIn' : 'anonymous';
 };
 
-/** Call after the hook that sets `request.tenant` and `request.caller`. */
+/** Call after the hook that sets `request.tenant`, `.caller` and `.refusal`. */
 export const registerRateLimits = (app, { settings }) => {
   const counters = {};
   app.register(rateLimit, { global: false }).after(() => {
@@ -49,26 +50,22 @@ export const registerRateLimits = (app, { settings }) => {
   const spend = async (name, request, reply) => {
     const { isExceeded, ttlInSeconds } = await counters[name](request);
     if (isExceeded) {
-      reply
-        .code(429)
-        .header('retry-after', ttlInSeconds)
-        .type('application/problem+json')
-        .send({
-          status: 429,
-          code: 'rate_limited',
-          title: 'Too Many Requests',
-          detail: `Too many requests ${ALLOWANCES[name].from}. Try again in ${ttlInSeconds} s.`,
-        });
+      reply.header('retry-after', ttlInSeconds);
+      throw new Problem(
+        429,
+        'rate_limited',
+        `Too many requests ${ALLOWANCES[name].from}. Try again in ${ttlInSeconds} s.`,
+      );
     }
-    return !isExceeded;
   };
 
   app.addHook('onRequest', async (request, reply) => {
-    // What one credential is refused is not charged to its tenant.
-    const isAllowed = request.caller
-      ? (await spend('credential', request, reply)) &&
-        (await spend('tenant', request, reply))
-      : await spend(anonymousAllowance(request), request, reply);
-    return isAllowed ? undefined : reply;
+    if (request.caller) {
+      // What one credential is refused is not charged to its tenant.
+      await spend('credential', request, reply);
+      await spend('tenant', request, reply);
+    } else {
+      await spend(anonymousAllowance(request), request, reply);
+    }
   });
 };

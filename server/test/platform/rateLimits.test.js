@@ -1,17 +1,20 @@
 import Fastify from 'fastify';
+import { answerError } from '../../src/platform/errorHandler.js';
+import { accessRefused } from '../../src/platform/problems.js';
 import { registerRateLimits } from '../../src/platform/rateLimits.js';
 
 const LIMIT = 2;
 let app;
 
 beforeEach(() => {
-  app = Fastify();
+  app = Fastify().setErrorHandler(answerError);
   app.register(
     async scope => {
       scope.addHook('onRequest', async request => {
         const id = request.headers.authorization;
         request.tenant = { id: request.params.slug };
         request.caller = id && id !== 'wrong' ? { id } : null;
+        request.refusal = id === 'wrong' && accessRefused('unauthorized');
       });
       registerRateLimits(scope, { settings: { rateLimitPerMinute: LIMIT } });
       scope.get('/rooms', async () => ({}));
