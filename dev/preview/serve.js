@@ -12,7 +12,7 @@ const ROUTE = {
   helmet: false,
   logLevel: 'warn',
   schema: { hide: true },
-  config: { rateLimit: false },
+  config: { access: ['public'], rateLimit: false },
 };
 
 const here = path => fileURLToPath(new URL(path, import.meta.url));

@@ -53,6 +53,4 @@ export const network = {
     listener(isConnected());
     return () => listeners.delete(listener);
   },
-  // The browser has no reachability probe to point at the server.
-  watchServer: () => {},
 };

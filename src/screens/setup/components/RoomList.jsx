@@ -40,7 +40,7 @@ const RoomList = ({ rooms, currentId, pickedId, error, onPick }) => {
     if (room.id === currentId) {
       return <Pill tone="admin" label={t('room.current')} />;
     }
-    return room.hasKiosk ? <Pill label={t('room.hasKiosk')} /> : null;
+    return room.kioskCount > 0 ? <Pill label={t('room.hasKiosk')} /> : null;
   };
 
   const row = ({ item: room }) => (
