@@ -2,23 +2,33 @@
 // its name in messages; `read` answers { value } or { expected }.
 import { MAX_LENGTH, RANGE } from '@sidelight/rules';
 
+const DAMAGED = /[\uFFFD\p{Cc}]/u;
+const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
+
 export const text = max => cell => {
-  if (cell.includes('\uFFFD')) {
-    return { expected: 'typed again, as a character was lost in saving' };
+  if (DAMAGED.test(cell)) {
+    return { expected: 'typed again, as a character in it is damaged' };
+  }
+  if (FORMULA_ERROR.test(cell)) {
+    return { expected: "text, not a formula's error" };
   }
   return [...cell].length > max
     ? { expected: `${max} characters or fewer` }
     : { value: cell };
 };
 
-// 8.0 and 8,00 are 8. But 1.000 is one or a thousand, so it is not guessed.
+// 8,00 is 8 and 1.200 is 1200. But 1.000 is whole either way, so it is refused.
+const THOUSANDS = /^([1-9]\d?)(?:[ '’]|[.,](?!000))(\d{3})$/;
 const WHOLE_NUMBER = /^([+-]?\d+)(?:[.,]00?)?$/;
 
 export const wholeNumber =
   ({ minimum, maximum }) =>
   cell => {
-    const digits = WHOLE_NUMBER.exec(cell.replace(/^[−–]/, '-'))?.[1];
-    const value = Number(digits) + 0;
+    const plain = cell
+      .normalize('NFKC')
+      .replace(/^[−–]/, '-')
+      .replace(THOUSANDS, '$1$2');
+    const value = Number(WHOLE_NUMBER.exec(plain)?.[1]);
     return value >= minimum && value <= maximum
       ? { value }
       : {

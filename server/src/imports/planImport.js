@@ -2,7 +2,13 @@ import { tidy } from './readTable.js';
 
 export const OUTCOMES = ['create', 'update', 'unchanged', 'invalid'];
 
-const nameKey = name => tidy(name).toLowerCase();
+// Autocorrected punctuation does not make another name.
+const nameKey = name =>
+  tidy(name)
+    .toLowerCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”„]/g, '"')
+    .replace(/\p{Pd}/gu, '-');
 
 const excerpt = (cell = '', length = 40) =>
   cell.length > length ? `${cell.slice(0, length).toWellFormed()}…` : cell;
@@ -56,6 +62,9 @@ export const planImport = ({ rows, columns, sites, existing }) => {
   const known = new Map(
     existing.map(one => [keyOf(one.siteId, one.name), one]),
   );
+  const exact = new Map(
+    existing.map(one => [`${one.siteId} ${one.name.toLowerCase()}`, one]),
+  );
   const firstRows = new Map();
 
   const planRow = source => {
@@ -88,7 +97,8 @@ export const planImport = ({ rows, columns, sites, existing }) => {
     if (problems.length > 0) {
       return { ...about, outcome: 'invalid', changes: [] };
     }
-    const current = known.get(key);
+    const current =
+      exact.get(`${site.id} ${values.name.toLowerCase()}`) ?? known.get(key);
     const changes = changesTo(
       current ?? { name: values.name },
       values,

@@ -11,7 +11,7 @@ const MAX_COLUMNS = 200;
 export const tidy = cell =>
   cell
     .replace(/[\u00AD\u200B\u2060\uFEFF]/g, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/\s+/g, ' ')
     .trim()
     .normalize();
 

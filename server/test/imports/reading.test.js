@@ -6,12 +6,12 @@ import { readTable, tidy } from '../../src/imports/readTable.js';
 import { roomColumns as columns } from '../../src/imports/roomColumns.js';
 import { Problem } from '../../src/platform/problems.js';
 
-const read = file => {
+const read = (file, existing = []) => {
   const table = readTable(Buffer.from(file), columns);
   const sites = [{ id: 'hq', name: 'Head office' }];
   return {
     ...table,
-    ...planImport({ ...table, columns, sites, existing: [] }),
+    ...planImport({ ...table, columns, sites, existing }),
   };
 };
 
@@ -75,7 +75,9 @@ test.each([
   ['A,3,8,maybe', 'Check-in "maybe" must be yes or no.'],
   ['A,3,8,,Annex', 'There is no site named "Annex".'],
   ['A,3,8,,,east', 'more cells than there are headings'],
-  ['Z\uFFFDrich,3,8', 'a character was lost'],
+  ['Z\uFFFDrich,3,8', 'a character in it is damaged'],
+  ['\u001B[32mA,3,8', 'a character in it is damaged'],
+  ['#REF!,3,8', "not a formula's error"],
   [`${'A'.repeat(101)},3,8`, 'must be 100 characters or fewer.'],
   ['HARBOUR,3,8', 'Row 3 has the same name and site.'],
 ])('names the problem in %s by its row', (line, problem) => {
@@ -89,6 +91,22 @@ test.each([
       outcome: 'invalid',
       problems: [expect.stringContaining(problem)],
     },
+  ]);
+});
+
+test.each(['1,200', '1.200', '1\u202F200', '1’200', '１２００'])(
+  'reads %s as 1200',
+  cell => {
+    expect(read(`${HEAD}\nHall,0,"${cell}"`).rows[0].values.capacity).toBe(
+      1200,
+    );
+  },
+);
+
+test('a name with autocorrected punctuation is the same room', () => {
+  const room = { siteId: 'hq', name: "Chef's table - rear" };
+  expect(read(`${HEAD}\nChef’s table – rear,1,2`, [room]).rows).toMatchObject([
+    { outcome: 'update', current: room },
   ]);
 });
 
