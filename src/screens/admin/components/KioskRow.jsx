@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { LOW_BATTERY_PCT } from '@sidelight/rules';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow, Pill } from '../../../components/common';
@@ -6,15 +7,13 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useKiosk } from '../../../hooks/useKiosk';
 import { useNow } from '../../../hooks/useNow';
 
-const LOW_BATTERY_PCT = 20;
-
 const KioskRow = ({ kiosk }) => {
   const { t } = useTranslation('admin');
   const format = useFormat();
   const now = useNow();
   const { kioskId } = useKiosk();
   const { online, batteryPct, lastHeartbeatAt } = kiosk;
-  const isLow = batteryPct < LOW_BATTERY_PCT;
+  const isLow = batteryPct <= LOW_BATTERY_PCT;
 
   const facts = [
     kiosk.id === kioskId && t('fleet.thisTablet'),
