@@ -3,6 +3,8 @@ export const ourAddresses = serverUrl => ({
   redirectUri: `${serverUrl}/auth/oidc/callback`,
   acsUrl: `${serverUrl}/auth/saml/acs`,
   entityId: `${serverUrl}/auth/saml/metadata`,
+  metadataUrl: `${serverUrl}/auth/saml/metadata`,
+  certificateUrl: `${serverUrl}/auth/saml/certificate`,
 });
 
 export const isGoogle = issuer =>

@@ -1,5 +1,5 @@
 import * as client from 'openid-client';
-import { claimValues } from '../adminRule.js';
+import { claimValues } from '../admission.js';
 import { failed, onRefusal, unavailable } from '../refusal.js';
 import { isGoogle, isSafePage, ourAddresses } from './addresses.js';
 import { refuseOidc } from './oidcErrors.js';
@@ -19,13 +19,13 @@ const sendSecret =
 
 // Nothing is cached: a rotated key works at once, a withdrawn one stops at
 // once, and an outage is noticed before the browser is sent away.
-const discover = ({ outbound, provider, secret }) =>
+const discover = ({ outbound, provider, clientSecret }) =>
   client
     .discovery(
       new URL(provider.issuer),
       provider.clientId,
       { [client.clockTolerance]: CLOCK_TOLERANCE_SECONDS },
-      sendSecret(secret),
+      sendSecret(clientSecret),
       {
         [client.customFetch]: providerFetch(outbound),
         // The outbound client decides where plain http is allowed.

@@ -87,7 +87,7 @@ export const ourMetadata = (serverUrl, { privateKey, certificate }) =>
 export async function begin(connection, { state, fresh }) {
   const requestId = `_${randomBytes(20).toString('hex')}`;
   const url = await serviceProvider(connection, requestId, {
-    privateKey: connection.secret,
+    privateKey: (await connection.signingKey()).privateKey,
     forceAuthn: fresh,
   }).getAuthorizeUrlAsync(state, {});
   return { url, checks: { requestId } };

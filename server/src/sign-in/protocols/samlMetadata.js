@@ -68,7 +68,7 @@ const knock = (outbound, { signInUrl }) =>
 export async function inspect(outbound, { metadataUrl, metadataXml }) {
   const provider = metadataUrl
     ? await fetchMetadata(outbound, metadataUrl)
-    : parseMetadata(metadataXml);
+    : { ...parseMetadata(metadataXml), metadataXml };
   // A provider that only browsers can reach must not look as if it were down.
   const answersServer = await knock(outbound, provider).then(
     () => true,

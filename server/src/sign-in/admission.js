@@ -1,4 +1,5 @@
-import { Refusal } from './refusal.js';
+import { isGoogle } from './protocols/addresses.js';
+import { failed, Refusal } from './refusal.js';
 
 // OIDC rounds auth_time down to the second, and no two clocks agree exactly.
 const FRESHNESS_SKEW_MS = 5000;
@@ -85,6 +86,24 @@ export function freshnessRefusal({ authenticatedAt }, startedAt) {
     ? new Refusal(
         'sign_in_stale',
         'The provider reused an earlier sign-in and did not ask again.',
+      )
+    : null;
+}
+
+/** Google's one issuer vouches for every Google account; `hd` names the Workspace that manages it. */
+export function outsiderRefusal(
+  { protocol, provider, adminEmails },
+  { claims },
+) {
+  const isOutsider =
+    protocol === 'oidc' &&
+    isGoogle(provider.issuer) &&
+    !adminEmails.some(
+      address => claims.hd && foldCase(address).endsWith(`@${claims.hd}`),
+    );
+  return isOutsider
+    ? failed(
+        'The Google account is not managed under the domain of any admin address.',
       )
     : null;
 }

@@ -1,0 +1,91 @@
+import { Text } from '@mantine/core';
+import { mdiClipboardTextClockOutline } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import { useList } from '../../api/hooks.js';
+import DataTable from '../../components/DataTable.jsx';
+import Empty from '../../components/Empty.jsx';
+import PageHeader from '../../components/PageHeader.jsx';
+import TwoLines from '../../components/TwoLines.jsx';
+import { formatDateTime } from '../../utils/time.js';
+
+// "kiosk.paired" and "largeText" read well enough as words to need no text of their own.
+const inWords = name =>
+  name
+    .replace(/[._]|(?=[A-Z])/g, ' ')
+    .toLowerCase()
+    .replace(/^./, letter => letter.toUpperCase());
+
+const show = value =>
+  typeof value === 'object' ? JSON.stringify(value) : String(value);
+
+const AuditPage = () => {
+  const { t } = useTranslation('sign-on');
+  const list = useList('/audit-events');
+
+  const describe = ({ reason, via, ...fields }) =>
+    reason ??
+    (via && t(`audit.via.${via}`)) ??
+    Object.entries(fields)
+      .map(([name, value]) => [name, [value ?? []].flat().map(show).join(', ')])
+      .filter(([name, value]) => value && !/(^id|Id)s?$/.test(name))
+      .map(([name, value]) => `${inWords(name)}: ${value}`)
+      .join(' · ');
+
+  const columns = [
+    {
+      title: t('audit.event'),
+      width: '26%',
+      render: ({ action, target }) => (
+        <TwoLines detail={target}>
+          <Text
+            span
+            inherit
+            c={action.endsWith('.refused') ? 'red.9' : undefined}
+          >
+            {t(`audit.actions.${action}`, inWords(action))}
+          </Text>
+        </TwoLines>
+      ),
+    },
+    {
+      title: t('audit.who'),
+      width: '24%',
+      render: ({ actor, actorKind, address }) => {
+        const kind = actorKind && t(`callers.${actorKind}`);
+        return (
+          <TwoLines
+            detail={[actor && kind, address].filter(Boolean).join(' · ')}
+          >
+            {actor ?? kind ?? t('audit.unknown')}
+          </TwoLines>
+        );
+      },
+    },
+    { title: t('audit.details'), render: ({ detail }) => describe(detail) },
+    {
+      title: t('audit.when'),
+      width: 170,
+      render: ({ at }) => (
+        <time dateTime={at} title={at}>
+          {formatDateTime(at)}
+        </time>
+      ),
+    },
+  ];
+
+  return (
+    <>
+      <PageHeader title={t('audit.title')} description={t('audit.lead')} />
+      <DataTable
+        label={t('audit.title')}
+        list={list}
+        columns={columns}
+        empty={
+          <Empty icon={mdiClipboardTextClockOutline} title={t('audit.empty')} />
+        }
+      />
+    </>
+  );
+};
+
+export default AuditPage;

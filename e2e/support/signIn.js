@@ -1,0 +1,35 @@
+import { expect } from '@playwright/test';
+import { logins } from '../../dev/identity/logins.js';
+
+/** Fills in the local provider's login page. */
+export const logIn = async (page, login = logins.admin) => {
+  await page.getByLabel('Email', { exact: true }).fill(login.email);
+  await page.getByLabel('Password', { exact: true }).fill(login.password);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+};
+
+/** Opens a console, desk or approval page and signs in from it. */
+export const signInAt = async (page, url, login) => {
+  await page.goto(url);
+  await page.getByRole('link', { name: 'Sign in with single sign-on' }).click();
+  await logIn(page, login);
+  await page.waitForURL(({ origin }) => origin === new URL(url).origin);
+};
+
+/** From the tablet's sign-in screen, through the browser that it opens. */
+export const signInOnTablet = async (page, login) => {
+  const opening = page.context().waitForEvent('page');
+  await page
+    .getByRole('button', { name: 'Sign in with single sign-on' })
+    .click();
+  await logIn(await opening, login);
+};
+
+/** `url` is what the tablet's QR code holds, and `userCode` what it shows beside it. */
+export const approveOnPhone = async (phone, { url, userCode }) => {
+  await signInAt(phone, url);
+  await phone.getByLabel('I am standing in front of this tablet').check();
+  await phone.getByLabel('Code on the tablet').fill(userCode);
+  await phone.getByRole('button', { name: 'Approve' }).click();
+  await expect(phone.getByText('Approved.')).toBeVisible();
+};
