@@ -56,6 +56,10 @@ module.exports = [
     languageOptions: { globals: globals.node },
   },
   {
+    files: ['{server/test,__tests__}/**'],
+    languageOptions: { globals: globals.jest },
+  },
+  {
     files: ['{console,dev,e2e,bench}/**'],
     languageOptions: { globals: globals['shared-node-browser'] },
   },

@@ -1,12 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { startStack } from '../../dev/stack.js';
+import { at } from '../../server/test/support/office.js';
 import { BUILT } from './build.js';
 
-export { expect };
-
-/** A wall-clock time on the tests' Wednesday in Berlin, as an ISO time. */
-export const at = time => new Date(`2027-03-10T${time}+01:00`).toISOString();
+export { at, expect };
 
 export const test = base.extend({
   /** The real server and the stand-ins, shared by a worker's tests. */

@@ -2,6 +2,15 @@ import { DAY, MINUTE } from './time.js';
 
 export const LANGUAGES = ['en', 'de', 'fr', 'es'];
 
+export const WEBHOOK_EVENTS = [
+  'booking.created',
+  'booking.updated',
+  'booking.checkedIn',
+  'booking.ended',
+  'booking.released',
+  'kiosk.offline',
+];
+
 /** The longest text, in characters. */
 export const MAX_LENGTH = {
   name: 100,

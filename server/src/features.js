@@ -7,6 +7,7 @@ import imports from './imports/index.js';
 import kiosks from './kiosks/index.js';
 import live from './live/index.js';
 import openapi from './openapi/index.js';
+import pages from './pages/index.js';
 import rooms from './rooms/index.js';
 import signIn from './sign-in/index.js';
 import tenants from './tenants/index.js';
@@ -41,4 +42,5 @@ export default [
   voice,
   calendars,
   webhooks,
+  pages,
 ];

@@ -27,7 +27,7 @@ export const reconfigureKiosks = async (tx, condition, changes) => {
   const kiosks = await writeKiosks(
     tx,
     tx`
-      update kiosks set ${changes ? tx`${tx(changes)},` : tx``}
+      ${changes ? tx`update kiosks set ${tx(changes)},` : tx`update kiosks set`}
         config_version = config_version + 1,
         former_room_ids = case when room_id <> ${roomId}
           then array_remove(former_room_ids, room_id) || room_id

@@ -4,7 +4,7 @@ import { reconfigureKiosks } from '../kiosks/kiosks.js';
 import { found, invalid } from '../platform/problems.js';
 import { explainTakenName } from './names.js';
 
-const findSite = async (tx, siteId) =>
+export const findSite = async (tx, siteId) =>
   found(
     await tx`
       select id, name, timezone from sites

@@ -1,37 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { startServer } from '../support/server.js';
+import { at, refusal, setUpOffice } from '../support/office.js';
 
-let server;
-let tenant;
-let room;
-let kiosk;
-
-const at = time => new Date(`2027-03-10T${time}+01:00`).toISOString();
+const office = setUpOffice();
+const { book, tap: act } = office;
 const slot = (start, end, rest) => ({
-  roomId: room.id,
+  roomId: office.room.id,
   start: at(start),
   end: at(end),
   ...rest,
 });
-const book = (start, end, rest) => tenant.book(room, at(start), at(end), rest);
-const act = (booking, action, ...rest) =>
-  kiosk.api.post(`/bookings/${booking.id}/${action}`, ...rest);
-const refusal = ({ status, body }) => `${status} ${body.code}`;
-
-beforeAll(async () => {
-  server = await startServer();
-  tenant = await server.addTenant({ timezone: 'Europe/Berlin' });
-});
-afterAll(() => server.close());
-beforeEach(async () => {
-  server.clock.freeze(at('10:20:40'));
-  room = await tenant.addRoom();
-  kiosk = await tenant.pair(room);
-});
 
 describe('creating', () => {
   test('a kiosk books checked in, and an API key books scheduled', async () => {
-    const tapped = await kiosk.api.post('/bookings', slot('10:20', '10:50'));
+    const tapped = await office.kiosk.api.post(
+      '/bookings',
+      slot('10:20', '10:50'),
+    );
     expect(tapped.status).toBe(201);
     expect(tapped.body).toMatchObject({
       status: 'checkedIn',
@@ -41,12 +25,17 @@ describe('creating', () => {
     });
     const ahead = await book('10:50', '12:00');
     expect(ahead).toMatchObject({ status: 'scheduled', source: 'api' });
-    expect(await tenant.api.ok.get(`/bookings/${ahead.id}`)).toEqual(ahead);
+    expect(await office.tenant.api.ok.get(`/bookings/${ahead.id}`)).toEqual(
+      ahead,
+    );
   });
 
   test('an overlap is a conflict, with a months-long booking too', async () => {
-    await tenant.book(room, '2027-01-01T00:00:00Z', at('10:30'));
-    const answer = await kiosk.api.post('/bookings', slot('10:20', '10:50'));
+    await office.tenant.book(office.room, '2027-01-01T00:00:00Z', at('10:30'));
+    const answer = await office.kiosk.api.post(
+      '/bookings',
+      slot('10:20', '10:50'),
+    );
     expect(refusal(answer)).toBe('409 conflict');
   });
 
@@ -58,16 +47,21 @@ describe('creating', () => {
     ['14:00', '14:30', { at: at('14:00') }],
     ['10:20', '10:50', { source: 'api' }],
   ])('a kiosk may not book %s to %s with %j', async (start, end, rest) => {
-    const answer = await kiosk.api.post('/bookings', slot(start, end, rest));
+    const answer = await office.kiosk.api.post(
+      '/bookings',
+      slot(start, end, rest),
+    );
     expect(refusal(answer)).toBe('400 invalid');
   });
 
   test('a tap is judged at its own time, for seven days', async () => {
     const tap = slot('09:00', '09:30', { at: at('09:00:10') });
-    server.clock.freeze('2027-03-17T09:01:00+01:00');
-    expect(refusal(await kiosk.api.post('/bookings', tap))).toBe('400 invalid');
-    server.clock.freeze('2027-03-17T09:00:00+01:00');
-    expect((await kiosk.api.ok.post('/bookings', tap)).checkedInAt).toBe(
+    office.server.clock.freeze('2027-03-17T09:01:00+01:00');
+    expect(refusal(await office.kiosk.api.post('/bookings', tap))).toBe(
+      '400 invalid',
+    );
+    office.server.clock.freeze('2027-03-17T09:00:00+01:00');
+    expect((await office.kiosk.api.ok.post('/bookings', tap)).checkedInAt).toBe(
       tap.at,
     );
   });
@@ -82,7 +76,9 @@ describe('creating', () => {
     [{ organizer: 'Design team' }, /unknown field, organizer/],
   ])('%j is refused in plain words', async (fields, detail) => {
     const body = slot('12:00', '13:00', fields);
-    expect((await tenant.api.post('/bookings', body)).body).toMatchObject({
+    expect(
+      (await office.tenant.api.post('/bookings', body)).body,
+    ).toMatchObject({
       status: 400,
       code: 'invalid',
       detail: expect.stringMatching(detail),
@@ -109,7 +105,10 @@ describe('acting on a booking', () => {
       status: 'ended',
       end: at('10:20:40'),
     });
-    const again = await kiosk.api.post('/bookings', slot('10:20', '10:50'));
+    const again = await office.kiosk.api.post(
+      '/bookings',
+      slot('10:20', '10:50'),
+    );
     expect(again.status).toBe(201);
   });
 
@@ -130,7 +129,7 @@ describe('acting on a booking', () => {
 
   test("an API key's tap time is not honoured", async () => {
     const { id } = await book('10:00', '11:00');
-    const answer = await tenant.api.post(`/bookings/${id}/checkin`, {
+    const answer = await office.tenant.api.post(`/bookings/${id}/checkin`, {
       at: at('10:05'),
     });
     expect(refusal(answer)).toBe('409 check_in_closed');
@@ -138,9 +137,11 @@ describe('acting on a booking', () => {
 
   test('cancelling frees the slot', async () => {
     const { id } = await book('13:00', '14:00');
-    const cancelled = await tenant.api.ok.delete(`/bookings/${id}`);
+    const cancelled = await office.tenant.api.ok.delete(`/bookings/${id}`);
     expect(cancelled.status).toBe('cancelled');
-    expect(await tenant.api.ok.delete(`/bookings/${id}`)).toEqual(cancelled);
+    expect(await office.tenant.api.ok.delete(`/bookings/${id}`)).toEqual(
+      cancelled,
+    );
     expect((await book('13:00', '14:00')).status).toBe('scheduled');
   });
 });
@@ -156,7 +157,7 @@ describe('Idempotency-Key', () => {
         act(meeting, 'extend', { minutes: 15 }, key),
       ),
     );
-    const stored = await tenant.api.ok.get(`/bookings/${meeting.id}`);
+    const stored = await office.tenant.api.ok.get(`/bookings/${meeting.id}`);
     expect(stored.end).toBe(at('11:15'));
     expect(answers.map(({ body }) => body)).toEqual(Array(12).fill(stored));
   });
@@ -164,15 +165,19 @@ describe('Idempotency-Key', () => {
   test('a refusal stands, even when the slot has come free', async () => {
     const { id } = await book('10:30', '11:00');
     const request = ['/bookings', slot('10:20', '10:50'), newKey()];
-    expect(refusal(await kiosk.api.post(...request))).toBe('409 conflict');
-    await tenant.api.ok.delete(`/bookings/${id}`);
-    expect(refusal(await kiosk.api.post(...request))).toBe('409 conflict');
+    expect(refusal(await office.kiosk.api.post(...request))).toBe(
+      '409 conflict',
+    );
+    await office.tenant.api.ok.delete(`/bookings/${id}`);
+    expect(refusal(await office.kiosk.api.post(...request))).toBe(
+      '409 conflict',
+    );
   });
 
   test('one key cannot serve two requests', async () => {
     const key = newKey();
-    await tenant.api.ok.post('/bookings', slot('12:00', '13:00'), key);
-    const other = await tenant.api.post(
+    await office.tenant.api.ok.post('/bookings', slot('12:00', '13:00'), key);
+    const other = await office.tenant.api.post(
       '/bookings',
       slot('13:00', '14:00'),
       key,

@@ -1,0 +1,105 @@
+import { at, refusal, setUpOffice } from '../support/office.js';
+
+const office = setUpOffice({ name: 'Harbour', zone: 'east' });
+
+test('a new room joins the first site, with check-in off', () => {
+  expect(office.room).toMatchObject({
+    siteName: 'Main office',
+    timezone: 'Europe/Berlin',
+    checkInRequired: false,
+    autoReleaseMinutes: 10,
+  });
+});
+
+test('names and zones are checked', async () => {
+  const { api } = office.tenant;
+  const room = { name: ' harbour ', floor: 1, capacity: 2 };
+  expect(refusal(await api.post('/rooms', room))).toBe('409 name_taken');
+  const site = { name: 'Olympus', timezone: 'Mars/Olympus' };
+  expect(refusal(await api.post('/sites', site))).toBe('400 invalid');
+});
+
+test('deleting a room in use says so first', async () => {
+  const { tenant, room, kiosk } = office;
+  await office.book('12:00', '13:00');
+  expect((await tenant.api.delete(`/rooms/${room.id}`)).body).toMatchObject({
+    code: 'in_use',
+    detail: 'Harbour has 1 kiosk and 1 future booking.',
+  });
+  expect(refusal(await tenant.api.delete(`/sites/${room.siteId}`))).toBe(
+    '409 in_use',
+  );
+  await tenant.api.ok.delete(`/rooms/${room.id}?force=true`);
+  expect(refusal(await kiosk.api.get(`/kiosks/${kiosk.id}`))).toBe(
+    '401 device_revoked',
+  );
+  expect(
+    (await tenant.api.delete(`/sites/${room.siteId}`)).body.detail,
+  ).toMatch(/at least one/);
+});
+
+test('a change to its room, site or tenant reaches a kiosk and the audit log', async () => {
+  const { tenant, room, kiosk } = office;
+  const admin = await tenant.as('consoleAdmin', {
+    email: 'admin@works.example',
+  });
+  await admin.ok.patch(`/rooms/${room.id}`, { name: 'Quay' });
+  await admin.ok.patch(`/sites/${room.siteId}`, { timezone: 'asia/tokyo' });
+  await admin.ok.patch('/tenant', { defaultLanguage: 'fr' });
+  expect(await kiosk.api.ok.get(`/kiosks/${kiosk.id}`)).toMatchObject({
+    configVersion: 4,
+    room: { name: 'Quay', timezone: 'Asia/Tokyo' },
+    tenant: { defaultLanguage: 'fr' },
+  });
+  const { items } = await admin.ok.get('/audit-events?limit=3');
+  expect(items).toMatchObject(
+    ['tenant', 'site', 'room'].map(thing => ({
+      action: `${thing}.changed`,
+      actor: 'admin@works.example',
+    })),
+  );
+});
+
+describe('nearby', () => {
+  const nearby = (query = '') =>
+    office.kiosk.api.ok.get(`/rooms/${office.room.id}/nearby?${query}`);
+  const add = async (name, floor, zone, start, end) => {
+    const room = await office.tenant.addRoom({
+      name,
+      floor,
+      zone,
+      checkInRequired: true,
+    });
+    if (start) {
+      await office.tenant.book(room, at(start), at(end));
+    }
+    return room;
+  };
+
+  test('rooms free for 30 minutes come nearest first', async () => {
+    await add('Upstairs', 4, 'east');
+    await add('West', 3, 'west', '10:51', '12:00');
+    await add('Next door', 3, 'east');
+    await add('Busy', 3, 'east', '05:00', '11:00');
+    await add('Soon busy', 3, 'east', '10:50', '12:00');
+    const first = await nearby('limit=2');
+    expect(first.items).toMatchObject([
+      { name: 'Next door', freeUntil: null },
+      { name: 'West', freeUntil: at('10:51') },
+    ]);
+    expect((await nearby(`cursor=${first.nextCursor}`)).items).toMatchObject([
+      { name: 'Upstairs' },
+    ]);
+  });
+
+  test('a released slot is not offered while its kiosk is offline', async () => {
+    const kiosk = await office.tenant.pair(
+      await add('Quiet', 3, 'east', '10:30', '12:00'),
+    );
+    office.moveTo('10:45');
+    await office.server.sweep();
+    expect((await nearby()).items).toEqual([]);
+    await office.heartbeat({}, kiosk);
+    expect((await nearby()).items).toMatchObject([{ name: 'Quiet' }]);
+  });
+});
