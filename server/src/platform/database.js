@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import postgres from 'postgres';
 import { accessRefused } from './problems.js';
 
@@ -31,11 +32,31 @@ export const openDatabase = (settings, listeners) => {
       role: TENANT_ROLE,
       application_name: 'sidelight',
       jit: 'off',
+      statement_timeout: '30s',
+      idle_in_transaction_session_timeout: '30s',
     },
   });
 
+  // Transactions can wait on locks, so no tenant's may fill the pool.
+  const shareSize = Math.ceil(settings.databasePoolSize / 2);
+  const shares = new Map();
+  const shareOf = tenantId =>
+    shares.get(tenantId) ??
+    shares.set(tenantId, pLimit(shareSize)).get(tenantId);
+
   const asTenant = (tenantId, credentialId = null) => {
     const enter = sql => sql`select enter_tenant(${tenantId}, ${credentialId})`;
+
+    const begin = work =>
+      pool.begin(async tx => {
+        tx.tenantId = tenantId;
+        tx.publish = event =>
+          Promise.all(listeners.map(listener => listener(tx, event)));
+        const entering = enter(tx).execute();
+        const working = (async () => work(tx))();
+        return (await Promise.all([entering, working]))[1];
+      });
+
     return {
       tenantId,
 
@@ -49,17 +70,7 @@ export const openDatabase = (settings, listeners) => {
       },
 
       /** `tx.publish({ type, data })` runs every listener in the transaction. */
-      transact: work =>
-        pool
-          .begin(async tx => {
-            tx.tenantId = tenantId;
-            tx.publish = event =>
-              Promise.all(listeners.map(listener => listener(tx, event)));
-            const entering = enter(tx).execute();
-            const working = (async () => work(tx))();
-            return (await Promise.all([entering, working]))[1];
-          })
-          .catch(explainRefusal),
+      transact: work => shareOf(tenantId)(begin, work).catch(explainRefusal),
     };
   };
 

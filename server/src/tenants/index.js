@@ -3,6 +3,7 @@ import { audit } from '../audit/audit.js';
 import { reconfigureKiosks } from '../kiosks/kiosks.js';
 import * as is from '../platform/schemas.js';
 import { tenantUrl } from '../platform/settings.js';
+import { selectBrowserSignIn } from '../sign-in/settings/settingsStore.js';
 
 const tags = ['Tenant'];
 const descriptor = is.object({
@@ -13,15 +14,23 @@ const descriptor = is.object({
   defaultLanguage: is.oneOf(LANGUAGES),
   timezone: is.string,
   signInUrl: is.string,
+  browserSignIn: {
+    ...is.boolean,
+    description: 'False when tablets may offer only sign-in by phone.',
+  },
   speechAvailable: is.boolean,
 });
 
 export default ({ settings }) => {
   const describe = async ({ db }) => {
-    const [tenant] = await db.read(sql => sql`select * from tenants`);
+    const [[tenant], [signIn]] = await db.read(sql => [
+      sql`select * from tenants`,
+      selectBrowserSignIn(sql),
+    ]);
     const serverUrl = tenantUrl(settings, tenant.slug);
     return {
       ...tenant,
+      ...signIn,
       product: 'sidelight',
       serverUrl,
       signInUrl: `${serverUrl}/auth/start`,
