@@ -37,10 +37,10 @@ test('book, extend and end offline survive a restart and count at their tap time
   await pass(10 * MINUTE);
   tablet.end();
   await tablet.restart();
+  await pass(HOUR);
   const result = { status: 'ended', end: toIso(at('10:20')) };
   expect(tablet.shown()).toMatchObject([{ ...result, pending: true }]);
 
-  await pass(HOUR);
   await tablet.setNetwork(true);
   expect(tablet.saved()).toMatchObject([result]);
   expect(tablet.shown()).toEqual(tablet.saved());
