@@ -27,7 +27,7 @@ export const useSyncNotices = () => {
 
   const show = useEffectEvent(() => {
     const [title, description] = wordsFor(t, notice);
-    showNotice(title, { description }).then(() => dismiss(notice.id));
+    showNotice(title, { description, onHidden: () => dismiss(notice.id) });
   });
 
   useEffect(() => {

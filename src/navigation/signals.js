@@ -1,15 +1,4 @@
-const createSignal = () => {
-  const listeners = new Set();
-  return {
-    emit: () => [...listeners].forEach(listener => listener()),
-    subscribe: listener => {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
-    },
-  };
-};
+import { createSignal } from '../utils/createSignal';
 
 /** Someone is using the kiosk. */
 export const activity = createSignal();

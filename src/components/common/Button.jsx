@@ -32,10 +32,10 @@ const LOOKS = {
   primary: filled,
   secondary: () => outlined(colors.ink, colors.outline),
   inverse: palette => outlined(palette.strong, colors.card),
-  destructive: () => ({ ...filled(tones.busy), guarded: true }),
+  destructive: () => ({ ...filled(tones.busy), destructive: true }),
   destructiveOutline: () => ({
     ...outlined(tones.busy.strong, tones.busy.gradient[1]),
-    guarded: true,
+    destructive: true,
   }),
 };
 const DISABLED = outlined(colors.muted, colors.border, colors.sunken);
@@ -63,7 +63,7 @@ const Button = ({
       label={caption ? `${label}, ${caption}` : label}
       busy={busy}
       disabledReason={disabledReason}
-      guarded={look.guarded}
+      destructive={look.destructive}
       {...tappableProps}
       style={[
         styles.button,

@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useStrayTapGuard } from '../../hooks/useStrayTapGuard';
 import { activity } from '../../navigation/signals';
-import { showHint } from './Notice';
+import { showHint } from './notices';
 
 /**
  * The base of every control. It cannot be made without a label, and the only
@@ -13,7 +13,7 @@ const Tappable = ({
   onPress,
   disabledReason,
   busy = false,
-  guarded = false,
+  destructive = false,
   style,
   children,
   ...pressableProps
@@ -31,7 +31,7 @@ const Tappable = ({
       onPress();
     }
   };
-  const guard = useStrayTapGuard(press);
+  const guard = useStrayTapGuard(press, destructive);
 
   return (
     <Pressable
@@ -41,7 +41,7 @@ const Tappable = ({
       aria-busy={busy}
       accessibilityHint={disabledReason || undefined}
       {...pressableProps}
-      {...(guarded ? guard : { onPress: press })}
+      {...guard}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     >
       {/* Android sends no touch to a disabled view, only to its children. */}

@@ -9,7 +9,7 @@ export { default as Icon } from './Icon';
 export { default as IconTile } from './IconTile';
 export { default as ListRow } from './ListRow';
 export { default as Mark } from './Mark';
-export { showHint, showNotice } from './Notice';
+export { showHint, showNotice } from './notices';
 export { default as Pill } from './Pill';
 export { default as QrCode } from './QrCode';
 export { default as Screen } from './Screen';

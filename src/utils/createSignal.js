@@ -1,0 +1,12 @@
+export const createSignal = () => {
+  const listeners = new Set();
+  return {
+    emit: value => [...listeners].forEach(listener => listener(value)),
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+};
