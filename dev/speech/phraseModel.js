@@ -65,6 +65,10 @@ export const buildPhraseModel = pronunciations => {
   };
 };
 
-/** The phrases in the recogniser's output, without the single sounds. */
-export const phrasesIn = output =>
-  (output.match(/[a-z_]+/g) ?? []).join(' ').replaceAll('_', ' ');
+/** A stray sound beside a phrase is breath; a run of them is words it does not know. */
+export const toTranscript = output =>
+  output
+    .replace(/([A-Z]+\s+){3,}/g, '(unclear) ')
+    .replace(/[A-Z]+\s+/g, '')
+    .replaceAll('_', ' ')
+    .trim();

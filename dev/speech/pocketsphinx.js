@@ -3,7 +3,7 @@ import { access, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { buildPhraseModel, phrasesIn } from './phraseModel.js';
+import { buildPhraseModel, toTranscript } from './phraseModel.js';
 
 const PRONUNCIATIONS = '/usr/share/pocketsphinx/model/en-us/cmudict-en-us.dict';
 const CONVERT =
@@ -35,7 +35,7 @@ export const recognise = async recording => {
     await writeFile(join(folder, 'phrases.dict'), model.dictionary);
     await writeFile(join(folder, 'phrases.lm'), model.languageModel);
     await run(CONVERT, folder);
-    return phrasesIn((await run(DECODE, folder)).stdout);
+    return toTranscript((await run(DECODE, folder)).stdout);
   } finally {
     await rm(folder, { recursive: true });
   }

@@ -1,6 +1,5 @@
 import { Button, Card, Container, Group, Stack, Title } from '@mantine/core';
 import { mdiDesk, mdiPlus } from '@mdi/js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../api/client.js';
 import { useAction, useAll } from '../api/hooks.js';
@@ -10,6 +9,7 @@ import Loaded from '../components/Loaded.jsx';
 import Logo from '../components/Logo.jsx';
 import MainButton from '../components/MainButton.jsx';
 import SignInPage from '../components/SignInPage.jsx';
+import { useDialog } from '../components/useDialog.jsx';
 import BookDeskDialog from './BookDeskDialog.jsx';
 import CancelDialog from './CancelDialog.jsx';
 import LaterBookings from './LaterBookings.jsx';
@@ -26,8 +26,8 @@ const DeskPage = () => {
   const { t } = useTranslation('employee');
   const bookings = useAll('/desk-bookings', {}, { refetchInterval });
   const signOut = useAction(() => api.delete('/auth/employee-session'));
-  const [isBooking, setIsBooking] = useState(false);
-  const [cancelling, setCancelling] = useState(null);
+  const [dialog, open] = useDialog();
+  const cancel = booking => open(CancelDialog, { booking });
 
   if (bookings.error?.status === 401) {
     return <SignInPage client="employee" description={t('signIn')} />;
@@ -51,7 +51,11 @@ const DeskPage = () => {
         </Group>
         <Group justify="space-between">
           <Title fz={28}>{t('title')}</Title>
-          <MainButton icon={mdiPlus} h={44} onClick={() => setIsBooking(true)}>
+          <MainButton
+            icon={mdiPlus}
+            h={44}
+            onClick={() => open(BookDeskDialog)}
+          >
             {t('booking.open')}
           </MainButton>
         </Group>
@@ -59,7 +63,7 @@ const DeskPage = () => {
           {items => (
             <>
               {today ? (
-                <TodayCard booking={today} onCancel={setCancelling} />
+                <TodayCard booking={today} onCancel={cancel} />
               ) : (
                 <Card>
                   <Empty
@@ -71,19 +75,13 @@ const DeskPage = () => {
               )}
               <LaterBookings
                 bookings={items.filter(booking => booking !== today)}
-                onCancel={setCancelling}
+                onCancel={cancel}
               />
             </>
           )}
         </Loaded>
       </Stack>
-      {isBooking && <BookDeskDialog onClose={() => setIsBooking(false)} />}
-      {cancelling && (
-        <CancelDialog
-          booking={cancelling}
-          onClose={() => setCancelling(null)}
-        />
-      )}
+      {dialog}
     </Container>
   );
 };

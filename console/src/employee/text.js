@@ -5,7 +5,7 @@ export const text = {
   floor: 'Floor {{floor}}',
   today: {
     heading: 'Today',
-    code: 'Code for desk {{name}}',
+    code: 'Code for {{name}}',
     guide:
       'At any room display, tap “Scan desk QR” and hold this up to the camera. The code renews itself.',
     confirmed: 'Desk confirmed',

@@ -1,1 +1,6 @@
-export default () => ({});
+import { addVoiceRoute } from './voiceRoute.js';
+
+export default context => ({
+  routes: app => addVoiceRoute(app, context),
+  retention: [{ table: 'voice_requests', column: 'created_at', days: 7 }],
+});

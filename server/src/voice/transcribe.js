@@ -1,4 +1,6 @@
 const TIMEOUT_MS = 20_000;
+// A small file can hold minutes of sound; a kiosk records 15 s.
+const HEARD_MS = 16_000;
 
 /**
  * Asks the operator's whisper.cpp server what a recording says. It sends no
@@ -8,6 +10,7 @@ export const transcribe = async (speechUrl, { audio, language }) => {
   const form = new FormData();
   form.set('file', new Blob([audio]), 'recording');
   form.set('language', language);
+  form.set('duration', HEARD_MS);
   form.set('response_format', 'json');
 
   // The operator chose this address, so it is not held to the tenants' outbound rules.
@@ -26,5 +29,8 @@ export const transcribe = async (speechUrl, { audio, language }) => {
   if (typeof text !== 'string') {
     throw new Error(`It answered without text: ${error}`);
   }
-  return text;
+  return text
+    .replaceAll('[BLANK_AUDIO]', '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 };

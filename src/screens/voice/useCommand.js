@@ -40,7 +40,10 @@ export const useCommand = ({ intent, durationMin }, onRun) => {
   const quiet = { quiet: true };
   const perform = {
     bookNow: ({ start, end }) =>
-      actions.create({ start, end, title: t('adHoc'), source: 'voice' }, quiet),
+      actions.create(
+        { start, end, title: t('adHocTitle'), source: 'voice' },
+        quiet,
+      ),
     checkIn: plan => actions.checkIn(plan.meeting, quiet),
     extend: plan => actions.extend(plan.meeting, plan.minutes, quiet),
     end: plan => actions.end(plan.meeting, quiet),

@@ -1,3 +1,12 @@
-export const pages = [];
+import { mdiDesk } from '@mdi/js';
+import DesksPage from './DesksPage.jsx';
 
-export const text = {};
+export { text } from './text.js';
+
+export const pages = [
+  {
+    path: '/desks',
+    Component: DesksPage,
+    nav: { labelKey: 'title', icon: mdiDesk },
+  },
+];

@@ -2,6 +2,8 @@ import { tokenise } from './tokenise.js';
 
 export const COMMANDS = ['bookNow', 'checkIn', 'extend', 'end', 'findRoom'];
 
+export const LONGEST_TRANSCRIPT = 500;
+
 const UNKNOWN = { intent: 'unknown', durationMin: null };
 const TIMED = ['bookNow', 'extend', 'findRoom'];
 // French "pour 15 heures" is a time of day, not a length.
@@ -50,6 +52,9 @@ const readCommand = (kinds, isTimed) => {
  * date and no time of day.
  */
 export const readIntent = (transcript, language) => {
+  if (transcript.length > LONGEST_TRANSCRIPT) {
+    return UNKNOWN;
+  }
   const tokens = tokenise(transcript, language) ?? [];
   const kinds = new Set(tokens.map(token => token.kind));
   const amounts = tokens.filter(({ kind }) =>

@@ -45,8 +45,6 @@ const lexicons = {
 const simplify = transcript =>
   (
     transcript
-      // Whisper describes noises in square brackets: [BLANK_AUDIO].
-      .replace(/\[[^[\]]*\]/g, ' ')
       .toLowerCase()
       .replaceAll('ß', 'ss')
       .normalize('NFD')

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Dialog } from '../../../components/common';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useCountdown } from '../../../hooks/useCountdown';
-import { useFormat } from '../../../hooks/useFormat';
 import { useTheme } from '../../../theme';
 import { useCommand } from '../useCommand';
 import { useReply } from '../useReply';
+import PlanFacts from './PlanFacts';
 import ReplyDialog from './ReplyDialog';
 import Transcript from './Transcript';
 
@@ -26,7 +26,6 @@ const Countdown = ({ onDone }) => {
 const CommandDialog = ({ request, onClose }) => {
   const { intent, transcript } = request;
   const { t } = useTranslation('voice');
-  const format = useFormat();
   const { refusalText, tellOutcome } = useReply();
   const { plan, run } = useCommand(request, (ran, answer) => {
     onClose();
@@ -46,9 +45,6 @@ const CommandDialog = ({ request, onClose }) => {
   }
 
   const isEnd = intent === 'end';
-  const { meeting } = plan;
-  const { start, end } = isEnd ? meeting : { ...meeting, ...plan };
-  const facts = [start && format.range(start, end), meeting?.title];
 
   return (
     <Dialog
@@ -70,8 +66,8 @@ const CommandDialog = ({ request, onClose }) => {
       ]}
       onClose={onClose}
     >
-      {Boolean(start) && (
-        <AppText numberOfLines={1}>{facts.filter(Boolean).join(' · ')}</AppText>
+      {intent !== 'findRoom' && (
+        <PlanFacts plan={isEnd ? { meeting: plan.meeting } : plan} />
       )}
       <Transcript text={transcript} />
       {!isEnd && <Countdown onDone={run} />}
