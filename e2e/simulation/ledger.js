@@ -5,16 +5,28 @@ const holds = booking => ['scheduled', 'checkedIn'].includes(booking?.status);
 // The time that a change newly takes. ISO times in UTC sort as text.
 const timeTaken = (before, after) =>
   holds(after) && {
+    roomId: after.roomId,
     start: holds(before) ? before.end : after.start,
     end: after.end,
   };
 
 const isOverlap = (range, other) =>
-  range.start < range.end && range.start < other.end && other.start < range.end;
+  range.roomId === other.roomId &&
+  range.start < range.end &&
+  range.start < other.end &&
+  other.start < range.end;
+
+const IS_DONE = {
+  checkIn: ({ status }) => status === 'checkedIn',
+  extend: ({ end }, { seen, minutes }) =>
+    Date.parse(end) - Date.parse(seen.end) === minutes * 60_000,
+  end: ({ status }) => status === 'ended',
+};
 
 /** Records what tablets stored and what the server did, and finds the faults. */
 export const createLedger = timeline => {
   const bookings = new Map();
+  const history = [];
   const actions = new Map();
   const noticeIds = new Set();
   const counts = {};
@@ -29,6 +41,12 @@ export const createLedger = timeline => {
 
   const fault = (what, detail) =>
     faults.push(`${what}: ${JSON.stringify(detail)}`);
+
+  // Someone did the same thing at the room's other kiosk.
+  const isMoot = ({ kind, payload }) =>
+    history.some(
+      each => each.id === payload.bookingId && IS_DONE[kind](each, payload),
+    );
 
   // A dependent action is covered by the notice of its create.
   const hasNotice = ({ localId, payload }) =>
@@ -62,8 +80,6 @@ export const createLedger = timeline => {
       const response = await request();
       if (sending) {
         note('sent', `${sending.kind} ${localId} ${response.status}`);
-        const booking = bookings.get(sending.payload.bookingId);
-        sending.wasCheckedIn ||= Boolean(booking?.checkedInAt);
       }
       if (response.status >= 500) {
         fault('server error', response.data);
@@ -75,10 +91,14 @@ export const createLedger = timeline => {
     changed({ data: after, origin }) {
       const before = bookings.get(after.id);
       bookings.set(after.id, after);
+      history.push(after);
       if (['status', 'start', 'end'].every(f => before?.[f] === after[f])) {
         return;
       }
-      note(`saved ${after.status}`, `${after.id} ${after.start} ${after.end}`);
+      note(
+        `${before?.status ?? 'new'} to ${after.status}`,
+        `${after.id} ${after.start} ${after.end}`,
+      );
       if (origin === 'calendar') {
         return;
       }
@@ -100,13 +120,12 @@ export const createLedger = timeline => {
     judgeActions(reports) {
       for (const action of actions.values()) {
         const report = reports.find(({ id }) => id === action.localId);
-        const isMoot = action.kind === 'checkIn' && action.wasCheckedIn;
         note(report?.type ?? 'action_confirmed', action.localId);
         if (action.effects > 1) {
           fault('took effect more than once', action);
         } else if (report?.type === 'action_rejected' && action.effects > 0) {
           fault('took effect but was called rejected', action);
-        } else if (!report && action.effects === 0 && !isMoot) {
+        } else if (!report && action.effects === 0 && !isMoot(action)) {
           fault('vanished', action);
         } else if (report && !hasNotice(action)) {
           fault('was dropped without a notice', action);

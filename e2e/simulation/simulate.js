@@ -28,7 +28,7 @@ const furnish = async ({ dice, tenant, calendar }) => {
     const room = await tenant.addRoom({
       name,
       checkInRequired: dice.chance(0.8),
-      autoReleaseMinutes: dice.pick([2, 5, 10]),
+      autoReleaseMinutes: dice.pick([1, 2, 5, 10]),
       calendarConnectionId: connection.id,
       calendarResourceId: calendar.addRoom({
         name: `${name} ${tenant.slug}`,
@@ -111,6 +111,12 @@ export const simulate = async (stack, { seed, withoutKeys }) => {
   const listener = ({ tenantId }, event) => {
     if (tenantId === tenant.id && event.type.startsWith('booking.')) {
       ledger.changed(event);
+      // The server's own sweep comes each real second, which is too rarely here.
+      const wait = Date.parse(event.data.releaseAt) - timeline.now();
+      if (wait > 0) {
+        const sweep = () => timeline.standStillFor(stack.sweep());
+        timeline.timers.setTimeout(sweep, wait + 500);
+      }
     }
   };
   listeners.push(listener);

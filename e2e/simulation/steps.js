@@ -17,6 +17,7 @@ const possibleTaps = ({ actions, clock, store, view }, dice) => {
   const slot = nextFreeSlot(bookings, at, dice.pick(BOOKING_MINUTES), known);
   const onBookings = Object.entries(BOOKING_ACTIONS).flatMap(([kind, rule]) =>
     bookings
+      .filter(each => kind !== 'checkIn' || each.status === 'scheduled')
       .filter(each => rule(each, { at, bookings, minutes, timezone }).booking)
       .map(each => [kind, kind === 'extend' ? [each, minutes] : [each]]),
   );
@@ -26,7 +27,9 @@ const possibleTaps = ({ actions, clock, store, view }, dice) => {
 };
 
 const someMeeting = ({ dice, timeline }) => {
-  const start = floorToMinute(timeline.now()) + dice.between(-5, 25) * MINUTE;
+  const start =
+    floorToMinute(timeline.now()) +
+    dice.between(-3, dice.pick([2, 25])) * MINUTE;
   return { start, end: start + dice.between(5, 30) * MINUTE };
 };
 
