@@ -4,6 +4,7 @@ import { MINUTE } from '@sidelight/rules';
 import { connect } from './database.js';
 
 const CONCURRENT_JOBS = 24;
+const LOOK_AGAIN_MS = [5, 25, 125];
 
 // Features enqueue with the SQL function enqueue_job, inside their transaction.
 const asTenantTask = (task, asTenant) => async (payload, helpers) => {
@@ -36,8 +37,15 @@ export const startJobs = async ({ settings, asTenant, log }, tasks) => {
     noHandleSignals: true,
     parsedCronItems: [],
     events,
-    // One query fetches for all workers, where each would otherwise poll.
-    preset: { worker: { localQueue: { size: 1 } } },
+    preset: {
+      worker: {
+        // One query fetches for all workers, where each would otherwise poll.
+        localQueue: { size: 1 },
+        // Only in batches is a job's outcome stored again after an outage.
+        completeJobBatchDelay: 0,
+        failJobBatchDelay: 0,
+      },
+    },
     logger: new Logger(() => (level, message) => {
       if (level === 'error') {
         log.warn(message);
@@ -51,9 +59,17 @@ export const startJobs = async ({ settings, asTenant, log }, tasks) => {
     ),
   });
 
+  const [{ workerPool }] = await created;
+
+  // A lane is freed a moment after its job ends, and nothing announces that.
+  events.on('job:complete', () =>
+    LOOK_AGAIN_MS.forEach(ms =>
+      setTimeout(() => workerPool.nudge(1), ms).unref(),
+    ),
+  );
+
   // A connection in the pool's name tells other processes that its jobs are
   // still being worked on. Listening keeps it open, and reopens it.
-  const [{ workerPool }] = await created;
   const presence = connect(settings.databaseUrl, {
     connection: { application_name: workerPool.id },
   });
