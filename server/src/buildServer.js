@@ -65,10 +65,7 @@ const addBackgroundWork = (app, platform, features) => {
   app.decorate('sweep', sweeper.runAll);
   app.addHook('onReady', async () => {
     await Promise.all(all('start').map(start => start()));
-    jobs = await startJobs(
-      platform.context,
-      Object.assign({}, ...all('tasks')),
-    );
+    jobs = startJobs(platform.context, Object.assign({}, ...all('tasks')));
     await sweeper.start();
   });
   app.addHook('onClose', async () => {

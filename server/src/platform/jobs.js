@@ -1,9 +1,11 @@
 import { EventEmitter, once } from 'node:events';
+import { setTimeout as wait } from 'node:timers/promises';
 import { Logger, run } from 'graphile-worker';
 import { MINUTE } from '@sidelight/rules';
 import { connect } from './database.js';
 
 const CONCURRENT_JOBS = 24;
+const RESTART_MS = 2000;
 const LOOK_AGAIN_MS = [5, 25, 125];
 
 // Features enqueue with the SQL function enqueue_job, inside their transaction.
@@ -26,7 +28,7 @@ const asTenantTask = (task, asTenant) => async (payload, helpers) => {
   }
 };
 
-export const startJobs = async ({ settings, asTenant, log }, tasks) => {
+const startRunner = async ({ settings, asTenant, log }, tasks) => {
   const events = new EventEmitter();
   const created = once(events, 'pool:create');
   const runner = await run({
@@ -73,6 +75,34 @@ export const startJobs = async ({ settings, asTenant, log }, tasks) => {
   const presence = connect(settings.databaseUrl, {
     connection: { application_name: workerPool.id },
   });
-  await presence.listen(workerPool.id, () => {});
-  return { stop: () => runner.stop().finally(() => presence.end()) };
+  const stopped = runner.promise.finally(() => presence.end());
+  await presence.listen(workerPool.id, () => {}).catch(() => runner.stop());
+  // Stopping fails only if the runner is stopping already.
+  return { stopped, stop: () => runner.stop().catch(() => {}) };
+};
+
+/** Works on jobs until `stop()`. A runner gives up in a long outage; then a new one starts. */
+export const startJobs = (context, tasks) => {
+  const ending = new AbortController();
+  const { signal } = ending;
+
+  const runOnce = async () => {
+    const { stopped, stop } = await startRunner(context, tasks);
+    signal.onabort = stop;
+    await Promise.all([stopped, signal.aborted && stop()]);
+  };
+
+  const running = (async () => {
+    while (!signal.aborted) {
+      await runOnce().catch(err => context.log.error({ err }, 'jobs stopped'));
+      await wait(RESTART_MS, null, { signal }).catch(() => {});
+    }
+  })();
+
+  return {
+    stop() {
+      ending.abort();
+      return running;
+    },
+  };
 };
