@@ -1,6 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import { Profiler } from 'react';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { MINUTE } from '@sidelight/rules';
 import App from '../App';
 import { pass, renderApp } from './support/renderApp';
@@ -35,4 +35,14 @@ test('heartbeats, pings and reads that change nothing render nothing', async () 
   expect(onRender).not.toHaveBeenCalled();
   await pass(1000);
   expect(onRender).toHaveBeenCalled();
+});
+
+test('a tablet revoked in the middle of a booking goes to Setup without a crash', async () => {
+  const { admin, kioskId, device } = await renderApp();
+  fireEvent.press(screen.getByRole('button', { name: 'Book now' }));
+  await pass();
+  await admin.delete(`/kiosks/${kioskId}`);
+  await pass(1000);
+  expect(screen.getByLabelText('Server address')).toBeOnTheScreen();
+  expect(JSON.parse(device.test.disk.get('state')).diagnostics).toEqual([]);
 });

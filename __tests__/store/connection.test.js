@@ -158,3 +158,13 @@ test('a stopped kiosk leaves no timer and no socket', async () => {
   expect(jest.getTimerCount()).toBe(0);
   expect(tablet.tenant.sockets.size).toBe(0);
 });
+
+test('a server that restarts with speech turns voice on, at three requests a kiosk', async () => {
+  const tablet = await startKiosk();
+  tablet.requests.length = 0;
+  tablet.tenant.transcript = 'check in';
+  tablet.tenant.sockets.forEach(socket => socket.close());
+  await pass(30_000);
+  expect(tablet.state().pairing.config.speechAvailable).toBe(true);
+  expect(tablet.requests).toHaveLength(3);
+});

@@ -84,10 +84,9 @@ export const bookingRoutes = {
     const at = tapTime(request);
     const refusal = refuseDeskCode(body, { tenantId: tenant.id, at });
     ensure(!refusal, refusal);
-    const booking = tenant.deskBookings.get(body.deskBookingId);
-    ensure(booking, 'code_invalid');
-    ensure(booking.date === localDate(at, tenant.timezone), 'not_today');
+    const booking = found(tenant.deskBookings, body.deskBookingId);
     ensure(booking.status !== 'released', 'desk_released');
+    ensure(booking.date === localDate(at, tenant.timezone), 'not_today');
     ensure(booking.status !== 'confirmed', 'already_confirmed');
     return Object.assign(booking, {
       status: 'confirmed',

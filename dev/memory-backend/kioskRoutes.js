@@ -124,6 +124,7 @@ export const kioskRoutes = {
   'POST /voice': ({ tenant: { transcript, defaultLanguage }, kiosk, now }) => ({
     id: randomUUID(),
     kioskId: ensure(kiosk, 'forbidden').id,
+    tenantId: kiosk.tenantId,
     transcript,
     ...readIntent(transcript, kiosk.language ?? defaultLanguage),
     createdAt: toIso(now),

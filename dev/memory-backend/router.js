@@ -4,7 +4,7 @@ import { Problem, ensure } from './problem.js';
 import { roomRoutes } from './roomRoutes.js';
 
 const ROUTES = { ...bookingRoutes, ...kioskRoutes, ...roomRoutes };
-const CREATES = ['POST /bookings', 'POST /kiosks'];
+const CREATES = ['POST /bookings', 'POST /kiosks', 'POST /voice'];
 const ID = /[\da-f-]{36}/;
 
 const descriptor = ({

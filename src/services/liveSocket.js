@@ -17,8 +17,9 @@ const readMessage = text => {
  * Keeps a socket to the server open until `close`.
  *
  * onEvent({ type, data })   something changed
- * onResync({ isPoll })      events may have been missed: after each connect,
- *                           when the server says so, and every 15 s while down
+ * onResync(cause)           events may have been missed: after each `connect`,
+ *                           when the `server` says so, and as a `poll` every
+ *                           15 s while down
  * onStatus(isConnected)
  */
 export const openLiveSocket = ({
@@ -44,7 +45,7 @@ export const openLiveSocket = ({
   };
 
   const startPolling = () => {
-    poll = timers.setInterval(() => onResync({ isPoll: true }), POLL_EVERY_MS);
+    poll = timers.setInterval(() => onResync('poll'), POLL_EVERY_MS);
   };
 
   const release = () => {
@@ -82,12 +83,12 @@ export const openLiveSocket = ({
       isConnected = true;
       timers.clearInterval(poll);
       onStatus(true);
-      onResync({ isPoll: false });
+      onResync('connect');
     } else if (message.type === 'pong') {
       // Only a connection that lasted resets the back-off.
       failures = 0;
     } else if (message.type === 'resync') {
-      onResync({ isPoll: false });
+      onResync('server');
     } else {
       onEvent(message);
     }

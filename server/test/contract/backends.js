@@ -1,10 +1,14 @@
 import axios from 'axios';
 import WebSocket from 'ws';
+import { DESK_CODE_LIFETIME, toIso } from '@sidelight/rules';
 import { createMovableClock } from '../../../dev/clock.js';
 import { createMemoryBackend } from '../../../dev/memory-backend/index.js';
+import { startSpeech } from '../../../dev/speech/index.js';
+import { officeOf } from '../desks/office.js';
 import { startServer } from '../support/server.js';
 
 const TENANT = { name: 'Example Works', timezone: 'Europe/Berlin' };
+const transcript = 'book for 30 minutes';
 
 const connectTo = (serverUrl, network) => ({
   serverUrl,
@@ -35,16 +39,20 @@ const connectTo = (serverUrl, network) => ({
 });
 
 const startReal = async () => {
-  const server = await startServer();
+  const speech = await startSpeech();
+  const server = await startServer({ env: { SPEECH_URL: speech.url } });
+  speech.setPhrase(transcript);
   return {
     clock: server.clock,
-    close: server.close,
+    close: () => Promise.all([server.close(), speech.close()]),
     async addTenant() {
       const tenant = await server.addTenant(TENANT);
       return {
         ...connectTo(tenant.serverUrl, { adapter: 'http', WebSocket }),
         id: tenant.id,
         apiKey: tenant.api.token,
+        deskCode: async date =>
+          (await officeOf(tenant).bookDesk({ date, name: date })).freshCode(),
         addRoom: tenant.addRoom,
       };
     },
@@ -59,11 +67,21 @@ const startMemory = async () => {
     clock,
     close() {},
     async addTenant() {
-      const tenant = backend.addTenant({ ...TENANT, slug: `t-${++count}` });
+      const tenant = backend.addTenant({
+        ...TENANT,
+        transcript,
+        slug: `t-${++count}`,
+      });
       return {
         ...connectTo(tenant.serverUrl, backend),
         id: tenant.id,
         apiKey: tenant.apiKey,
+        deskCode: date => ({
+          tenantId: tenant.id,
+          deskBookingId: tenant.addDeskBooking({ date }).id,
+          nonce: 'unsigned',
+          expiry: toIso(clock.now() + DESK_CODE_LIFETIME),
+        }),
         addRoom: tenant.addRoom,
       };
     },

@@ -192,6 +192,38 @@ describe.each(BACKENDS)('%s', (_, start) => {
     expectSameFields('nearby room', items[0]);
   });
 
+  test('confirms a desk once, judging its code at the scan time', async () => {
+    const today = await tenant.deskCode('2027-03-09');
+    const tomorrow = await tenant.deskCode('2027-03-10');
+    const scan = (code, time = '10:00') =>
+      kiosk.post('/desk-bookings/confirm', { ...code, at: at(time) });
+    backend.clock.freeze(at('10:05'));
+
+    expect(await scan(today, '10:01')).toMatchObject(
+      refusal(409, 'code_expired'),
+    );
+    expect(await scan(tomorrow)).toMatchObject(refusal(409, 'not_today'));
+    expect((await scan(today)).data).toMatchObject({
+      status: 'confirmed',
+      deskName: expect.any(String),
+      floor: 3,
+    });
+    expect(await scan(today)).toMatchObject(refusal(409, 'already_confirmed'));
+  });
+
+  test('turns a recording into an intent', async () => {
+    const form = new FormData();
+    form.append(
+      'audio',
+      new Blob(['RIFF....WAVE'], { type: 'audio/wav' }),
+      'voice.wav',
+    );
+    const { status, data } = await kiosk.post('/voice', form);
+    expect(status).toBe(201);
+    expect(data).toMatchObject({ intent: 'bookNow', durationMin: 30 });
+    expectSameFields('voice request', data);
+  });
+
   test('keeps tenants apart', async () => {
     const other = await backend.addTenant();
     const theirs = await other.addRoom({ name: 'Cedar' });

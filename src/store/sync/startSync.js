@@ -79,12 +79,14 @@ export const startSync = (kiosk, { serverUrl, deviceToken }, onRevoked) => {
         scheduleCache.update(data);
       }
     },
-    onResync({ isPoll }) {
-      if (isPoll) {
+    onResync(cause) {
+      if (cause === 'poll') {
         refresher.refresh('schedule');
-      } else {
-        // A restarted server may have gained speech, which no version shows.
-        refresher.refresh('config', 'schedule');
+        return;
+      }
+      // A restarted server may have gained speech, which no version shows.
+      refresher.refresh('config', 'schedule');
+      if (cause === 'server' || selectIsOffline(getState())) {
         heartbeat.run();
       }
     },
