@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { byStart, toIso, toMs } from '@sidelight/rules';
+import { DAY, byStart, toIso, toMs } from '@sidelight/rules';
 
 const isoTimes = fields => ({
   ...fields,
@@ -16,6 +16,20 @@ const isoTimes = fields => ({
 export const createStore = () => {
   const rooms = new Map();
 
+  const addEvent = (resourceId, fields) => {
+    const event = {
+      id: randomUUID().replaceAll('-', ''),
+      version: 1,
+      title: 'Meeting',
+      organiserName: 'Design team',
+      state: 'busy',
+      guests: [],
+      ...isoTimes(fields),
+    };
+    rooms.get(resourceId).events.set(event.id, event);
+    return event.id;
+  };
+
   const changeEvent = (resourceId, id, fields) => {
     const event = rooms.get(resourceId).events.get(id);
     return Object.assign(event, isoTimes(fields), {
@@ -25,6 +39,7 @@ export const createStore = () => {
 
   return {
     rooms,
+    addEvent,
     changeEvent,
 
     /** Gives the room's `calendarResourceId`. */
@@ -36,17 +51,16 @@ export const createStore = () => {
       return resourceId;
     },
 
-    addEvent(resourceId, { id = randomUUID().replaceAll('-', ''), ...fields }) {
-      rooms.get(resourceId).events.set(id, {
-        id,
-        version: 1,
-        title: 'Meeting',
-        organiserName: 'Design team',
-        state: 'busy',
-        guests: [],
-        ...isoTimes(fields),
-      });
-      return id;
+    addDailySeries(resourceId, event, days) {
+      const seriesId = randomUUID();
+      return Array.from({ length: days }, (_, day) =>
+        addEvent(resourceId, {
+          ...event,
+          seriesId,
+          start: toMs(event.start) + day * DAY,
+          end: toMs(event.end) + day * DAY,
+        }),
+      );
     },
 
     removeEvent: (resourceId, id) =>

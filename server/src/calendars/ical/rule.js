@@ -3,6 +3,8 @@ import ICAL from 'ical.js';
 import { MAX_READ_STEPS, MAX_RULE_STEPS } from '../limits.js';
 import { wallText } from './times.js';
 
+const MAX_INTERVAL = 100_000;
+
 const PERIODS = {
   SECONDLY: 1000,
   MINUTELY: MINUTE,
@@ -25,6 +27,16 @@ class BoundedIterator extends ICAL.RecurIterator {
   check_contracting_rules() {
     this.spend();
     return super.check_contracting_rules();
+  }
+
+  increment_monthday(days) {
+    this.spend(days / 30);
+    super.increment_monthday(days);
+  }
+
+  increment_month() {
+    this.spend(5);
+    super.increment_month();
   }
 
   increment_year(years) {
@@ -64,6 +76,7 @@ const split = ({ count, until, ...rule }, start) => {
     freq === 'MONTHLY' || (isYearly && listOf(bymonth).length === 1);
   if (
     !freq ||
+    rule.interval > MAX_INTERVAL ||
     rule.byweekno ||
     (bysetpos && !(withinMonth && !byday !== !bymonthday))
   ) {

@@ -1,5 +1,5 @@
 import { CalendarError } from '../CalendarError.js';
-import { markFor } from '../events.js';
+import { markFor, oneLine } from '../events.js';
 import { toInstant, toWall } from '../wallClock.js';
 import { adding, blocksIn, serialise, without } from './blocks.js';
 import { mayBeOrganisersCopy } from './entry.js';
@@ -41,7 +41,7 @@ export const newCalendar = (event, now) =>
           utc('dtstamp', now),
           utc('dtstart', event.start),
           utc('dtend', event.end),
-          text('summary', event.title),
+          text('summary', oneLine(event.title)),
           text('class', event.isPrivate ? 'PRIVATE' : 'PUBLIC'),
           ...(event.joinUrl ? [text('location', event.joinUrl)] : []),
         ]),
