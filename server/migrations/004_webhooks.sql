@@ -23,7 +23,7 @@ create table webhook_deliveries (
   attempts integer not null default 0,
   response_status integer,
   error text,
-  created_at timestamptz(3) not null default clock_timestamp(),
+  created_at timestamptz(3) not null,
   last_attempt_at timestamptz(3),
   next_attempt_at timestamptz(3),
   primary key (tenant_id, id),

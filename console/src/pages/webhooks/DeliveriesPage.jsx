@@ -1,0 +1,62 @@
+import { Button } from '@mantine/core';
+import { mdiArrowLeft, mdiPencilOutline, mdiSendOutline } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import { Link, useParams } from 'react-router';
+import { api } from '../../api/client.js';
+import { useAction, useResource } from '../../api/hooks.js';
+import Icon from '../../components/Icon.jsx';
+import Loaded from '../../components/Loaded.jsx';
+import MainButton from '../../components/MainButton.jsx';
+import PageHeader from '../../components/PageHeader.jsx';
+import { useDialog } from '../../components/useDialog.jsx';
+import DeliveryLog from './DeliveryLog.jsx';
+import WebhookDialog from './WebhookDialog.jsx';
+
+const DeliveriesPage = () => {
+  const { t } = useTranslation('webhooks');
+  const path = `/webhooks/${encodeURIComponent(useParams().id)}`;
+  const query = useResource(path);
+  const test = useAction(() => api.post(`${path}/test`, {}));
+  const [dialog, open] = useDialog();
+
+  return (
+    <>
+      <Button
+        component={Link}
+        to="/webhooks"
+        variant="subtle"
+        leftSection={<Icon path={mdiArrowLeft} size={18} />}
+        px="xs"
+        ml={-10}
+      >
+        {t('log.back')}
+      </Button>
+      <Loaded query={query}>
+        {webhook => (
+          <>
+            <PageHeader title={t('log.title')} description={webhook.url}>
+              <Button
+                variant="default"
+                leftSection={<Icon path={mdiPencilOutline} size={18} />}
+                onClick={() => open(WebhookDialog, { webhook })}
+              >
+                {t('editTitle')}
+              </Button>
+              <MainButton
+                icon={mdiSendOutline}
+                loading={test.isPending}
+                onClick={() => test.mutate()}
+              >
+                {t('log.test')}
+              </MainButton>
+            </PageHeader>
+            <DeliveryLog path={`${path}/deliveries`} />
+          </>
+        )}
+      </Loaded>
+      {dialog}
+    </>
+  );
+};
+
+export default DeliveriesPage;
