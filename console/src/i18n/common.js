@@ -96,6 +96,8 @@ export const common = {
     menu: 'Menu',
     signOut: 'Sign out',
     groups: { workplace: 'Workplace', organisation: 'Organisation' },
+    noTenantTitle: 'No organisation has this address',
+    noTenantBody: 'Check its spelling, or ask whoever runs this server.',
     notFoundTitle: 'Page not found',
     notFoundBody: 'Check the address, or choose a page from the menu.',
   },

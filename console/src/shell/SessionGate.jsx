@@ -16,6 +16,14 @@ const SessionGate = () => {
   if (data) {
     return <Shell session={data} />;
   }
+  if (error?.status === 404) {
+    return (
+      <PublicPage
+        title={t('shell.noTenantTitle')}
+        description={t('shell.noTenantBody')}
+      />
+    );
+  }
   if (error) {
     return (
       <PublicPage title={t('failure.load')} description={error.message}>

@@ -86,7 +86,16 @@ export const text = {
   diagnostics: {
     action: 'Diagnostics',
     title: 'Diagnostics for {{room}}',
-    paired: 'Paired {{when}}',
+    paired: 'Paired {{when}} · Times in {{zone}}',
+    types: {
+      action_rejected: 'An action was refused',
+      action_abandoned: 'An action was given up after repeated failures',
+      crash: 'A screen crashed and was restored',
+      sign_in_refused: 'A sign-in was refused',
+      storage_damaged: 'Stored data could not be read',
+      storage_full: 'The tablet could not save',
+      voice: 'Recording failed',
+    },
     event: 'Event',
     when: 'When',
     emptyTitle: 'Nothing to report',

@@ -1,0 +1,112 @@
+import { logins } from '../../dev/identity/logins.js';
+import { setSignOn } from '../../server/src/sign-in/operator.js';
+import { logIn, signInAt } from '../support/signIn.js';
+import { expect, expectAccessible } from '../support/test.js';
+import { button, rows, test } from './support.js';
+
+const addProvider = ({ context, identity }, tenant) =>
+  setSignOn(context, tenant, identity.oidcSettings(tenant.serverUrl));
+
+const signInLink = page => page.getByRole('link', { name: /^Sign in with/ });
+
+test('a refused sign-in says why, and the next one returns to the same page', async ({
+  page,
+  stack,
+  tenant,
+}) => {
+  await addProvider(stack, tenant);
+  await signInAt(page, `${tenant.serverUrl}/console/sites`, logins.employee);
+  await expect(page.getByRole('alert')).toContainText('Admin role required');
+  await expectAccessible(page);
+
+  await signInLink(page).click();
+  await logIn(page);
+  await expect(page.getByRole('heading', { name: 'Sites' })).toBeVisible();
+  await expect(page).toHaveURL(`${tenant.serverUrl}/console/sites`);
+});
+
+test('one browser is signed in to two tenants, and they stay apart', async ({
+  context,
+  page,
+  stack,
+  tenant,
+}) => {
+  const other = await stack.addTenant({ slug: `${tenant.slug}-2` });
+  const otherPage = await context.newPage();
+  const harbour = await tenant.addRoom({ name: 'Harbour' });
+  await other.addRoom({ name: 'Orchard' });
+  await addProvider(stack, tenant);
+  await addProvider(stack, other);
+
+  await signInAt(page, `${tenant.serverUrl}/console/rooms`);
+  await signInAt(otherPage, `${other.serverUrl}/console/rooms/${harbour.id}`);
+  await expect(otherPage.getByText('There is no such room.')).toBeVisible();
+  await page.reload();
+  await expect(rows(page)).toHaveText([/Harbour/]);
+
+  await button(page, 'Sign out').click();
+  await expect(signInLink(page)).toBeVisible();
+  await expect(page.getByText('Your session has ended')).toBeHidden();
+  await page.reload();
+  await expect(signInLink(page)).toBeVisible();
+  await otherPage.getByRole('link', { name: 'All rooms' }).click();
+  await expect(rows(otherPage)).toHaveText([/Orchard/]);
+});
+
+test('an expired session leads to sign-in, and says so', async ({
+  page,
+  tenant,
+  visit,
+}) => {
+  await visit('/sites');
+  await expect(rows(page)).toHaveCount(1);
+  await tenant.db.transact(
+    tx =>
+      tx`update credentials set expires_at = now() where kind = 'consoleAdmin'`,
+  );
+
+  await page.getByRole('link', { name: 'Rooms' }).click();
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+});
+
+test('an unreachable server, an unknown page and an unknown tenant are named', async ({
+  page,
+  stack,
+  visit,
+}) => {
+  await page.route('**/rooms?*', route => route.abort());
+  await visit('/rooms');
+  await expect(page.getByRole('alert')).toContainText('not reachable');
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(page.getByText('No rooms yet')).toBeVisible();
+
+  await visit('/nowhere');
+  await expect(page.getByText('Page not found')).toBeVisible();
+  await page.goto(`${stack.url}/t/nobody`);
+  await expect(
+    page.getByText('No organisation has this address'),
+  ).toBeVisible();
+});
+
+test('every page in the menu fits a phone and is accessible', async ({
+  page,
+  tenant,
+  visit,
+}) => {
+  await tenant.pair(await tenant.addRoom({ name: 'W'.repeat(100) }));
+  await page.setViewportSize({ width: 360, height: 740 });
+  await visit('/fleet');
+  const links = page.locator('nav a');
+  await expect(links.first()).toBeAttached();
+
+  for (const link of await links.all()) {
+    await button(page, 'Menu').click();
+    await link.click();
+    await expect(link).toHaveAttribute('aria-current', 'page');
+    await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+    await expect(page.getByRole('status', { name: 'Loading' })).toHaveCount(0);
+    await expect(page.locator('html')).toHaveJSProperty('scrollWidth', 360);
+    await expectAccessible(page);
+  }
+});
