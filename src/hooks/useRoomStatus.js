@@ -3,18 +3,24 @@ import {
   dayRange,
   freeGap,
   localDate,
+  LONGEST_MINUTES,
+  MINUTE,
   nextFreeSlot,
   ONE_TAP_MINUTES,
   roomStatus,
+  toMs,
 } from '@sidelight/rules';
 import { useKiosk } from './useKiosk';
 import { useNow } from './useNow';
 import { useSchedule } from './useSchedule';
 
-/** What the rules say about the paired room now. `slot` is what one tap would book. */
+/**
+ * What the rules say about the paired room now. `slot` is what one tap would
+ * book, and `bookings` are those of the stored week that a tap today can reach.
+ */
 export const useRoomStatus = () => {
   const { room } = useKiosk();
-  const { bookings, known, isLoading } = useSchedule();
+  const schedule = useSchedule();
   const now = useNow();
   const date = localDate(now, room.timezone);
   const today = useMemo(
@@ -22,9 +28,12 @@ export const useRoomStatus = () => {
     [date, room.timezone],
   );
 
-  return useMemo(
-    () => ({
-      ...roomStatus(bookings, now, known),
+  return useMemo(() => {
+    const { bookings: week, known, isLoading } = schedule;
+    const reach = today.end + LONGEST_MINUTES * MINUTE;
+    const bookings = week.filter(({ start }) => toMs(start) < reach);
+    return {
+      ...roomStatus(week, now, known),
       gap: freeGap(bookings, now, known),
       slot: nextFreeSlot(bookings, now, ONE_TAP_MINUTES, known),
       room,
@@ -33,7 +42,6 @@ export const useRoomStatus = () => {
       now,
       today,
       isLoading,
-    }),
-    [room, bookings, known, now, today, isLoading],
-  );
+    };
+  }, [room, schedule, now, today]);
 };

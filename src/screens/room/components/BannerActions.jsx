@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useRoomActions } from '../../../hooks/useRoomActions';
 import { useTheme } from '../../../theme';
 import { isComingUp } from '../statusWords';
@@ -11,6 +12,9 @@ const BannerActions = ({ status }) => {
   const { largeText } = useTheme();
   const { book, checkIn } = useRoomActions(status);
   const { slot, current, next, awaitingCheckIn } = status;
+
+  // The banner turns red first; the search for another room starts a frame later.
+  const isTaken = useDeferredValue(Boolean(current));
 
   if (slot) {
     return (
@@ -43,7 +47,7 @@ const BannerActions = ({ status }) => {
             onCheckIn={() => checkIn(following)}
           />
         )}
-        {current && hasRoomToSuggest && <Suggestion />}
+        {isTaken && hasRoomToSuggest && <Suggestion />}
       </>
     )
   );

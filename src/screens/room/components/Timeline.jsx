@@ -6,8 +6,8 @@ import { useFollowingScroll } from '../../../hooks/useFollowingScroll';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors, radii, spacing, useTheme } from '../../../theme';
 import { hourHeightFor, hourMarks, inLanes } from '../dayLayout';
-import AgendaEntry from './AgendaEntry';
 import HourGrid from './HourGrid';
+import TimelineBlock from './TimelineBlock';
 
 const Timeline = ({ entries, day, now, onOpen }) => {
   const { t } = useTranslation('room');
@@ -49,27 +49,19 @@ const Timeline = ({ entries, day, now, onOpen }) => {
         : undefined;
 
     return (
-      <View
+      <TimelineBlock
         key={booking.id}
-        style={[
-          styles.block,
-          {
-            top,
-            height,
-            left: `${(100 * lane) / lanes}%`,
-            width: `${100 / lanes}%`,
-          },
-        ]}
-      >
-        <AgendaEntry
-          booking={booking}
-          phase={phase}
-          clashes={clashes}
-          lines={height >= row * 1.75 ? 2 : 1}
-          labelTop={labelTop}
-          onOpen={onOpen}
-        />
-      </View>
+        top={top}
+        height={height}
+        lane={lane}
+        lanes={lanes}
+        booking={booking}
+        phase={phase}
+        clashes={clashes}
+        lines={height >= row * 1.75 ? 2 : 1}
+        labelTop={labelTop}
+        onOpen={onOpen}
+      />
     );
   };
 
@@ -130,7 +122,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-only',
   },
   lanes: { flex: 1, pointerEvents: 'box-none' },
-  block: { position: 'absolute', padding: 1.5 },
   now: {
     position: 'absolute',
     left: 0,
