@@ -66,6 +66,13 @@ const showDemoData = async () => {
 window.addEventListener('unhandledrejection', ({ reason }) =>
   say(`${reason.message}. Is npm run dev still running?`),
 );
+window.addEventListener('message', ({ source, data }) => {
+  if (source === frame.contentWindow && data.phoneLink) {
+    find('#phone').hidden = false;
+    find('#phone').onclick = () =>
+      window.open(data.phoneLink, '_blank', 'popup,width=400,height=760');
+  }
+});
 window.addEventListener('resize', fitTablet);
 find('#size').onchange = fitTablet;
 find('#restart').onclick = restart;

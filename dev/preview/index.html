@@ -18,6 +18,7 @@
       <section>
         <h2>Pair it</h2>
         <p>Type an address into the tablet, then sign in as an admin.</p>
+        <button id="phone" hidden>Scan the sign-in code as a phone</button>
         <dl id="tenants"></dl>
         <dl id="logins"></dl>
       </section>

@@ -3,11 +3,13 @@ import { useQuery } from '@tanstack/react-query';
 import { getSession, revokeSession } from '../services/authService';
 import { useApi } from './useApi';
 
+export const adminKey = name => ['admin', name];
+
 /** What an admin read is dropped with the last screen that shows it. */
 export const useAdminQuery = (session, name, read) => {
   const api = useApi(session);
   return useQuery({
-    queryKey: ['admin', name],
+    queryKey: adminKey(name),
     queryFn: ({ signal }) => read(api, signal),
     gcTime: 0,
   });

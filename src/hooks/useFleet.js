@@ -1,30 +1,49 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useQueryClient } from '@tanstack/react-query';
 import { listKiosks } from '../services/adminService';
-import { useAdminQuery } from './useAdminSession';
+import { adminKey, useAdminQuery } from './useAdminSession';
 import { useLiveEvents } from './useLiveEvents';
 
-const EDITS = {
-  'kiosk.changed': (kiosks, changed) =>
-    kiosks.some(({ id }) => id === changed.id)
-      ? kiosks.map(kiosk => (kiosk.id === changed.id ? changed : kiosk))
-      : [...kiosks, changed],
-  'kiosk.removed': (kiosks, gone) => kiosks.filter(({ id }) => id !== gone.id),
+const withEvent = (kiosks, { type, data }) => {
+  const isIt = ({ id }) => id === data.id;
+  switch (type) {
+    case 'kiosk.changed':
+      return kiosks.some(isIt)
+        ? kiosks.map(kiosk => (isIt(kiosk) ? data : kiosk))
+        : [...kiosks, data];
+    case 'kiosk.removed':
+      return kiosks.filter(kiosk => !isIt(kiosk));
+    default:
+      return kiosks;
+  }
 };
 
 /** The tenant's kiosks, offline ones first, kept current over a socket. */
 export const useFleet = session => {
   const queryClient = useQueryClient();
-  const { data, error, refetch } = useAdminQuery(session, 'fleet', listKiosks);
+  const heardWhileReading = useRef(new Set()).current;
+
+  // The list may be older than an event that overtakes it.
+  const read = async (api, signal) => {
+    const heard = [];
+    heardWhileReading.add(heard);
+    const kiosks = await listKiosks(api, signal).finally(() =>
+      heardWhileReading.delete(heard),
+    );
+    return heard.reduce(withEvent, kiosks);
+  };
+  const { data, error, refetch } = useAdminQuery(session, 'fleet', read);
 
   const isLive = useLiveEvents({
     token: session.token,
     onResync: refetch,
-    onEvent: event =>
+    onEvent: event => {
+      heardWhileReading.forEach(heard => heard.push(event));
       queryClient.setQueryData(
-        ['admin', 'fleet'],
-        kiosks => kiosks && EDITS[event.type]?.(kiosks, event.data),
-      ),
+        adminKey('fleet'),
+        kiosks => kiosks && withEvent(kiosks, event),
+      );
+    },
   });
 
   const kiosks = useMemo(

@@ -6,13 +6,21 @@ const sockets = new Set();
 
 const isConnected = () => navigator.onLine && readSwitches().connected;
 
+// No real phone can reach this server, so the frame offers the QR code's link.
+const offerPhoneLink = response => {
+  if (response.config.url === '/auth/phone' && response.status < 300) {
+    window.parent.postMessage({ phoneLink: JSON.parse(response.data).url });
+  }
+  return response;
+};
+
 // A page cannot unplug itself, so while the switch is off its requests and
 // sockets fail the way they do without a network. The page itself still loads.
 const send = getAdapter('xhr');
 
 const adapter = config =>
   isConnected()
-    ? send(config)
+    ? send(config).then(offerPhoneLink)
     : Promise.reject(
         new AxiosError('Network Error', AxiosError.ERR_NETWORK, config),
       );

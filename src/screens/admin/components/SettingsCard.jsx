@@ -12,7 +12,7 @@ import SwitchRow from './SwitchRow';
 /** Shows what the server has saved, so a change that fails never looks made. */
 const SettingsCard = ({ session, style }) => {
   const { t } = useTranslation('admin');
-  const { px } = useTheme();
+  const { px, largeText } = useTheme();
   const errorText = useAdminErrorText();
   const kiosk = useKiosk();
   const { mutate: save, error } = useChangeKiosk(session, {
@@ -24,6 +24,8 @@ const SettingsCard = ({ session, style }) => {
   });
   useHomeOnSessionEnd(error);
 
+  // With large text the card has the screen's whole width.
+  const share = largeText ? styles.quarter : styles.half;
   const usual = languages[kiosk.tenant?.defaultLanguage]?.name;
   const choices = [
     ...Object.entries(languages).map(([code, { name }]) => [code, name]),
@@ -46,7 +48,7 @@ const SettingsCard = ({ session, style }) => {
             label={label}
             selected={language === kiosk.ownLanguage}
             onPress={() => save({ language })}
-            style={styles.choice}
+            style={[styles.choice, language && share]}
           />
         ))}
       </View>
@@ -54,13 +56,13 @@ const SettingsCard = ({ session, style }) => {
         label={t('settings.largeText')}
         help={t('settings.largeTextHelp')}
         isOn={kiosk.largeText}
-        onChange={largeText => save({ largeText })}
+        onChange={isOn => save({ largeText: isOn })}
       />
       <SwitchRow
         label={t('settings.voice')}
         help={t(`settings.${kiosk.speechAvailable ? 'voiceHelp' : 'noSpeech'}`)}
         isOn={kiosk.voiceEnabled}
-        onChange={voiceEnabled => save({ voiceEnabled })}
+        onChange={isOn => save({ voiceEnabled: isOn })}
       />
     </Card>
   );
@@ -69,7 +71,9 @@ const SettingsCard = ({ session, style }) => {
 const styles = StyleSheet.create({
   card: { justifyContent: 'space-between' },
   choices: { flexDirection: 'row', flexWrap: 'wrap' },
-  choice: { flexBasis: '40%', flexGrow: 1 },
+  choice: { flexBasis: '100%', flexGrow: 1 },
+  half: { flexBasis: '40%' },
+  quarter: { flexBasis: '20%' },
 });
 
 export default SettingsCard;

@@ -1,12 +1,10 @@
 import { useMemo, useState } from 'react';
 import { MAX_LENGTH } from '@sidelight/rules';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import {
   Card,
   EmptyState,
-  ListRow,
-  Pill,
   Skeleton,
   TextField,
 } from '../../../components/common';
@@ -14,11 +12,12 @@ import { useFormat } from '../../../hooks/useFormat';
 import { radii, spacing, useTheme } from '../../../theme';
 import { createSearch } from '../../../utils/search';
 import Problem from './Problem';
+import RoomRow from './RoomRow';
 
 /** `rooms` is the query. `pickedId` is the room being saved; `error`, why that failed. */
 const RoomList = ({ rooms, currentId, pickedId, error, onPick }) => {
   const { t } = useTranslation('setup');
-  const { palette, px } = useTheme();
+  const { px } = useTheme();
   const format = useFormat();
   const [words, setWords] = useState('');
 
@@ -33,28 +32,15 @@ const RoomList = ({ rooms, currentId, pickedId, error, onPick }) => {
     [data, format],
   );
 
-  const badge = room => {
-    if (room.id === pickedId) {
-      return <ActivityIndicator aria-hidden color={palette.strong} />;
-    }
-    if (room.id === currentId) {
-      return <Pill tone="admin" label={t('room.current')} />;
-    }
-    return room.kioskCount > 0 ? <Pill label={t('room.hasKiosk')} /> : null;
-  };
-
   const row = ({ item: room }) => (
-    <ListRow
-      icon="door"
-      title={room.name}
-      subtitle={
-        (hasSites ? `${room.siteName} · ` : '') + format.roomFacts(room)
-      }
+    <RoomRow
+      room={room}
+      showSite={hasSites}
+      isCurrent={room.id === currentId}
+      isPicked={room.id === pickedId}
       busy={Boolean(pickedId)}
       onPress={() => onPick(room)}
-    >
-      {badge(room)}
-    </ListRow>
+    />
   );
 
   const placeholder = () => {

@@ -32,12 +32,7 @@ const Step = ({ number, label, answer, isDone, isCurrent }) => {
           {label}
         </AppText>
         {Boolean(answer) && (
-          <AppText
-            variant="small"
-            color={colors.secondary}
-            numberOfLines={1}
-            ellipsizeMode="middle"
-          >
+          <AppText variant="small" color={colors.secondary}>
             {answer}
           </AppText>
         )}
