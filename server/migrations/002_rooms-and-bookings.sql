@@ -1,3 +1,8 @@
+-- Pads the numbers in a name, so that Room 2 sorts before Room 10.
+create function name_order(name text) returns text
+language sql immutable
+return regexp_replace(regexp_replace(lower(name), '\d+', '00000\&', 'g'), '0*(\d{6,})', '\1', 'g');
+
 create table sites (
   tenant_id uuid not null default current_tenant() references tenants on delete cascade,
   id uuid not null default gen_random_uuid(),
@@ -39,7 +44,7 @@ create table kiosks (
   paired_at timestamptz(3) not null,
   last_heartbeat_at timestamptz(3),
   online boolean not null default true,
-  -- The start of its present unbroken run of heartbeats.
+  -- The start of its present unbroken run of heartbeats at this room.
   online_since timestamptz(3) not null,
   -- When it goes offline unless a heartbeat comes first.
   offline_at timestamptz(3) not null,

@@ -38,9 +38,11 @@ const listFleet = async ({ db, caller, query }, now) => {
         from (${selectKiosks(sql, sql`select * from kiosks`)}) fleet
         where strpos(lower(concat_ws(' ', room_name, site_name, app_version)), lower(${search})) > 0
       ) ranked
-      where ${!after} or (rank, lower(room_name), id)
-        > (${after?.[0]}::text::int, lower(${after?.[1]}), ${after?.[2]}::uuid)
-      order by rank, lower(room_name), id limit ${query.limit + 1}`,
+      where ${!after} or (rank, name_order(room_name), id)
+        > (${after?.[0]}::text::int, name_order(${after?.[1]}), ${
+      after?.[2]
+    }::uuid)
+      order by rank, name_order(room_name), id limit ${query.limit + 1}`,
     sql`
       select count(*)::int as total,
         (count(*) filter (where not online))::int as offline

@@ -3,6 +3,7 @@ import {
   MAX_LENGTH,
   toMs,
 } from '@sidelight/rules';
+import { isCalendarStale } from '../calendars/staleness.js';
 import { found } from '../platform/problems.js';
 import * as is from '../platform/schemas.js';
 import { offlineTime } from './health.js';
@@ -67,7 +68,11 @@ export const addHeartbeatRoute = (app, { clock }) => {
         },
       ),
       response: {
-        200: is.object({ configVersion: is.integer, serverTime: is.time }),
+        200: is.object({
+          configVersion: is.integer,
+          serverTime: is.time,
+          calendarStale: is.boolean,
+        }),
       },
     },
     preHandler: onlyOwnKiosk,
@@ -82,10 +87,14 @@ export const addHeartbeatRoute = (app, { clock }) => {
         if (events.length > 0) {
           await storeDiagnostics(tx, kioskId, events);
         }
-        const kiosk = await recordHeartbeat(tx, kioskId, body, now);
+        const [kiosk, calendarStale] = await Promise.all([
+          recordHeartbeat(tx, kioskId, body, now),
+          isCalendarStale(tx, kioskId, now),
+        ]);
         return {
           configVersion: kiosk.configVersion,
           serverTime: new Date(clock.now()),
+          calendarStale,
         };
       }),
   });

@@ -115,7 +115,7 @@ export const addKioskRoutes = (app, { clock, settings }) => {
           await requireRoom(tx, body.roomId);
         }
         const { id, roomName } = found(
-          await reconfigureKiosks(tx, tx`id = ${params.id}`, body),
+          await reconfigureKiosks(tx, tx`id = ${params.id}`, body, clock.now()),
           'kiosk',
         );
         await audit(tx, request, 'kiosk.changed', roomName, {

@@ -20,15 +20,17 @@ export const writeKiosks = async (tx, statement) => {
 
 /**
  * Raises the configVersion of the kiosks that match `condition`, with any
- * changes to their settings, and tells them to reload.
+ * changes to their settings, and tells them to reload. A new room needs `now`.
  */
-export const reconfigureKiosks = async (tx, condition, changes) => {
+export const reconfigureKiosks = async (tx, condition, changes, now) => {
   const roomId = changes?.roomId;
   const kiosks = await writeKiosks(
     tx,
     tx`
       ${changes ? tx`update kiosks set ${tx(changes)},` : tx`update kiosks set`}
         config_version = config_version + 1,
+        online_since = case when room_id <> ${roomId}
+          then ${now && new Date(now)} else online_since end,
         former_room_ids = case when room_id <> ${roomId}
           then array_remove(former_room_ids, room_id) || room_id
           else former_room_ids end

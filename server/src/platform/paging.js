@@ -59,8 +59,10 @@ export const pageByName = async ({ db, query }, source) => {
     sql => sql`
       select * from (${source(sql)}) listed
       where ${!after}
-        or (lower(name), id) > (lower(${after?.[0]}), ${after?.[1]}::uuid)
-      order by lower(name), id limit ${query.limit + 1}`,
+        or (name_order(name), id) > (name_order(${after?.[0]}), ${
+      after?.[1]
+    }::uuid)
+      order by name_order(name), id limit ${query.limit + 1}`,
   );
   return toPage(rows, query, row => [row.name, row.id]);
 };

@@ -1,6 +1,7 @@
 import { Problem } from '../platform/problems.js';
 
 const TAKEN = {
+  rooms_calendar: 'Another room is already linked to this calendar.',
   rooms_name: 'This site already has a room of that name.',
   desks_name: 'This site already has a desk of that name.',
   sites_name: 'There is already a site of that name.',
