@@ -2,7 +2,6 @@ import { Button, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../api/hooks.js';
 import Dialog from './Dialog.jsx';
-import Message from './Message.jsx';
 
 /**
  * Asks before `onConfirm({ force })` does what cannot be undone. With
@@ -41,15 +40,16 @@ const ConfirmDialog = ({
   );
 
   return (
-    <Dialog title={title} onClose={onClose} buttons={buttons}>
+    <Dialog
+      error={action.error}
+      errorTone={force ? 'warning' : 'error'}
+      title={title}
+      onClose={onClose}
+      buttons={buttons}
+    >
       <Text component="div" size="sm">
         {children}
       </Text>
-      {action.isError && (
-        <Message tone={force ? 'warning' : 'error'}>
-          {action.error.message}
-        </Message>
-      )}
     </Dialog>
   );
 };

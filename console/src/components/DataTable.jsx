@@ -6,11 +6,12 @@ import {
   Text,
   VisuallyHidden,
 } from '@mantine/core';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import classes from './DataTable.module.css';
 import Loaded from './Loaded.jsx';
 
-const Paging = ({ list }) => {
+const Paging = ({ list, onTurn }) => {
   const { t } = useTranslation();
   return (
     <Group className={classes.paging} p="sm" pl="md" gap="xs">
@@ -24,7 +25,7 @@ const Paging = ({ list }) => {
           disabled={!list[step]}
           onClick={() => {
             list[step]();
-            window.scrollTo({ top: 0 });
+            onTurn();
           }}
         >
           {t(`paging.${step}`)}
@@ -40,6 +41,7 @@ const Paging = ({ list }) => {
  */
 const DataTable = ({ label, list, columns, empty, toolbar }) => {
   const { t } = useTranslation();
+  const card = useRef(null);
   const lead = columns.find(column => column.title);
 
   const table = (
@@ -79,7 +81,12 @@ const DataTable = ({ label, list, columns, empty, toolbar }) => {
   );
 
   return (
-    <Card p={0} className={classes.card}>
+    <Card
+      ref={card}
+      p={0}
+      className={classes.card}
+      style={{ '--columns': columns.length }}
+    >
       {toolbar && (
         <Group className={classes.bar} p="md" gap="sm">
           {toolbar}
@@ -88,7 +95,9 @@ const DataTable = ({ label, list, columns, empty, toolbar }) => {
       <Loaded query={list.query}>
         {() => (list.items.length > 0 ? table : empty)}
       </Loaded>
-      {(list.previous || list.next) && <Paging list={list} />}
+      {(list.previous || list.next) && (
+        <Paging list={list} onTurn={() => card.current.scrollIntoView()} />
+      )}
     </Card>
   );
 };

@@ -1,5 +1,9 @@
 .card {
   container-type: inline-size;
+  overflow-x: auto;
+  scroll-margin-top: 100vh;
+  /* The query below is in this unit, so more columns ask for more width. */
+  font-size: max(1rem, var(--columns) / 7 * 1rem);
 }
 
 .bar {
@@ -21,8 +25,12 @@
   overflow-wrap: anywhere;
 }
 
+.table td[data-lead] {
+  min-width: 9rem;
+}
+
 /* Where the columns do not fit, each row becomes a block of labelled lines. */
-@container (max-width: 44rem) {
+@container (max-width: 44em) {
   .table thead {
     display: none;
   }
@@ -31,8 +39,14 @@
     display: flex;
     flex-wrap: wrap;
     align-items: center;
-    gap: 6px 12px;
+    gap: 5px 12px;
     padding: var(--mantine-spacing-md);
+  }
+
+  .table tr::after {
+    order: 1;
+    width: 100%;
+    content: '';
   }
 
   .table td {
@@ -49,8 +63,8 @@
 
   .table td[data-label]:not(:empty) {
     display: grid;
-    order: 1;
-    width: 100%;
+    order: 2;
+    flex: 1 1 13.5rem;
     grid-template-columns: 7.5rem minmax(0, 1fr);
     align-items: baseline;
     justify-items: start;

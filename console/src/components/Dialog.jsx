@@ -1,31 +1,49 @@
 import { Group, Modal, Stack } from '@mantine/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Message from './Message.jsx';
 
-/** Open for as long as it is mounted, so each opening starts afresh. */
-const Dialog = ({ title, buttons, children, ...props }) => {
+/**
+ * Open for as long as it is mounted, so each opening starts afresh. `buttons`,
+ * and the `error` they met, stay in view while the rest scrolls.
+ */
+const Dialog = ({
+  title,
+  buttons,
+  error,
+  errorTone = 'error',
+  children,
+  ...props
+}) => {
   const { t } = useTranslation();
   const [opener] = useState(document.activeElement);
   useEffect(() => () => opener?.focus({ preventScroll: true }), [opener]);
 
   return (
-    <Modal.Root opened centered radius="xl" padding="lg" {...props}>
-      <Modal.Overlay backgroundOpacity={0.4} />
-      <Modal.Content>
+    <Modal.Root opened centered padding="lg" {...props}>
+      <Modal.Overlay color="#111827" backgroundOpacity={0.4} />
+      <Modal.Content radius="xl">
         <Modal.Header role="presentation">
           <Modal.Title>{title}</Modal.Title>
           <Modal.CloseButton aria-label={t('close')} size="lg" />
         </Modal.Header>
-        <Modal.Body>
-          <Stack>
-            {children}
-            {buttons && (
-              <Group justify="flex-end" gap="sm" mt="xs">
-                {buttons}
-              </Group>
-            )}
-          </Stack>
+        <Modal.Body pb={buttons ? 4 : undefined}>
+          <Stack>{children}</Stack>
         </Modal.Body>
+        {buttons && (
+          <Stack
+            pos="sticky"
+            bottom={0}
+            bg="white"
+            p="lg"
+            style={{ zIndex: 2 }}
+          >
+            {error && <Message tone={errorTone}>{error.message}</Message>}
+            <Group justify="flex-end" gap="sm">
+              {buttons}
+            </Group>
+          </Stack>
+        )}
       </Modal.Content>
     </Modal.Root>
   );

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../api/hooks.js';
 import Dialog from './Dialog.jsx';
 import MainButton from './MainButton.jsx';
-import Message from './Message.jsx';
 
 /**
  * A dialog around a Mantine `useForm`. `onSubmit(values)` writes; then
@@ -46,7 +45,7 @@ const FormDialog = ({
   );
   const buttons = (
     <>
-      <Button variant="default" onClick={onClose}>
+      <Button variant="default" disabled={save.isPending} onClick={onClose}>
         {t('cancel')}
       </Button>
       <MainButton type="submit" form={formId} loading={save.isPending}>
@@ -56,11 +55,15 @@ const FormDialog = ({
   );
 
   return (
-    <Dialog onClose={leave} buttons={asking ? question : buttons} {...props}>
+    <Dialog
+      error={save.error}
+      onClose={leave}
+      buttons={asking ? question : buttons}
+      {...props}
+    >
       <Stack component="form" id={formId} noValidate onSubmit={submit}>
         {children}
       </Stack>
-      {save.isError && <Message tone="error">{save.error.message}</Message>}
     </Dialog>
   );
 };

@@ -5,7 +5,7 @@
   place-items: center;
   padding: var(--mantine-spacing-xl) var(--mantine-spacing-md);
   background:
-    radial-gradient(60vmax at 100% 0, var(--mantine-color-blue-3), transparent 70%),
-    radial-gradient(60vmax at 0 100%, var(--mantine-color-blue-2), transparent 70%),
+    radial-gradient(70vmax at 100% 0, var(--mantine-color-blue-3), 28%, transparent),
+    radial-gradient(70vmax at 0 100%, var(--mantine-color-blue-2), 34%, transparent),
     var(--ground);
 }

@@ -26,7 +26,6 @@ body {
 
 time {
   white-space: nowrap;
-  font-variant-numeric: tabular-nums;
 }
 
 .mantine-Paper-root {
@@ -44,16 +43,37 @@ time {
   line-height: 1.4;
 }
 
+.mantine-EmptyState-title {
+  font-weight: 800;
+}
+
+/* A focused field clears the dialog's fixed title and buttons. */
+.mantine-Modal-content {
+  scroll-padding-block: 7rem;
+}
+
 .mantine-Modal-content,
-.mantine-Drawer-content,
 .mantine-Alert-body,
 .mantine-Title-root {
   overflow-wrap: anywhere;
 }
 
-.mantine-Modal-title,
-.mantine-Drawer-title {
+.mantine-Modal-title {
   font-size: var(--mantine-font-size-xl);
   font-weight: 800;
   line-height: 1.25;
+}
+
+@media (pointer: coarse) {
+  .mantine-Button-root,
+  .mantine-ActionIcon-root,
+  .mantine-Input-input {
+    min-width: 44px;
+    min-height: 44px;
+  }
+
+  /* Safari zooms in on a field with smaller text. */
+  .mantine-Input-input {
+    font-size: max(1rem, var(--input-fz, 1rem));
+  }
 }

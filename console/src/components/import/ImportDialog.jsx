@@ -83,7 +83,13 @@ const ImportDialog = ({ path, title, example, onClose }) => {
   );
 
   return (
-    <Dialog title={title} size="xl" onClose={onClose} buttons={buttons}>
+    <Dialog
+      error={confirm.error}
+      title={title}
+      size="xl"
+      onClose={onClose}
+      buttons={buttons}
+    >
       {plan ? (
         <>
           <Text size="sm" c="dimmed">
@@ -103,9 +109,6 @@ const ImportDialog = ({ path, title, example, onClose }) => {
         >
           {preview.error.message}
         </Message>
-      )}
-      {confirm.isError && (
-        <Message tone="error">{confirm.error.message}</Message>
       )}
     </Dialog>
   );

@@ -1,6 +1,6 @@
 import { Badge, Group, Text } from '@mantine/core';
 import { useSet } from '@mantine/hooks';
-import { mdiPlus, mdiTabletDashboard } from '@mdi/js';
+import { mdiPlus, mdiTablet } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useList } from '../../api/hooks.js';
@@ -24,7 +24,12 @@ const FleetPage = () => {
   const [dialog, open] = useDialog();
   const selected = useSet();
   const list = useList('/kiosks', { search });
-  const live = useLive('/kiosks', ({ type }) => type.startsWith('kiosk.'));
+  const live = useLive('/kiosks', ({ type, data }) => {
+    if (type === 'kiosk.removed') {
+      selected.delete(data.id);
+    }
+    return type.startsWith('kiosk.');
+  });
   const { total, offline } = list.query.data ?? {};
   const isNew = total === 0 && !search;
 
@@ -48,7 +53,7 @@ const FleetPage = () => {
   );
   const firstSteps = (
     <Empty
-      icon={mdiTabletDashboard}
+      icon={mdiTablet}
       title={t('empty.title')}
       description={t('empty.body')}
     >

@@ -33,7 +33,10 @@ const SelectionBar = ({ selected, search, list, open }) => {
         withinPortal={false}
         zIndex={90}
         radius="lg"
-        shadow="lg"
+        shadow="xl"
+        bd="1px solid blue.3"
+        mx="md"
+        style={{ flexWrap: 'wrap', justifyContent: 'center' }}
       >
         <Text size="sm" fw={700} px="xs">
           {t('select.count', { count: selected.size })}

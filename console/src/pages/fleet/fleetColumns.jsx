@@ -37,6 +37,16 @@ export const fleetColumns = ({ t, kiosks, selected, open }) => {
     );
   };
 
+  const siteAndSettings = ({ siteName, language, largeText, voiceEnabled }) =>
+    [
+      siteName,
+      language && t(`languages.${language}`),
+      largeText && t('settings.largeText'),
+      !voiceEnabled && t('voiceOff'),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+
   const battery = ({ batteryPct: value }) => {
     if (value === null) {
       return quiet(t('unknown'));
@@ -68,10 +78,7 @@ export const fleetColumns = ({ t, kiosks, selected, open }) => {
       label: t('unpair.action'),
       icon: mdiLinkOff,
       danger: true,
-      onClick: () => {
-        selected.delete(kiosk.id);
-        open(UnpairDialog, { kiosk });
-      },
+      onClick: () => open(UnpairDialog, { kiosk }),
     },
   ];
 
@@ -84,7 +91,7 @@ export const fleetColumns = ({ t, kiosks, selected, open }) => {
     {
       title: t('columns.room'),
       render: kiosk => (
-        <TwoLines detail={kiosk.siteName}>
+        <TwoLines detail={siteAndSettings(kiosk)}>
           <RoomLink id={kiosk.roomId} name={kiosk.roomName} />
         </TwoLines>
       ),

@@ -1,4 +1,4 @@
-import { mdiTabletDashboard } from '@mdi/js';
+import { mdiTablet } from '@mdi/js';
 import FleetPage from './FleetPage.jsx';
 
 export { text } from './text.js';
@@ -7,6 +7,6 @@ export const pages = [
   {
     path: '/fleet',
     Component: FleetPage,
-    nav: { labelKey: 'title', icon: mdiTabletDashboard },
+    nav: { labelKey: 'title', icon: mdiTablet },
   },
 ];

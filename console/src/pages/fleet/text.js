@@ -14,6 +14,7 @@ export const text = {
   queueEmpty: 'Empty',
   unknown: 'Unknown',
   none: 'None',
+  voiceOff: 'Voice off',
   columns: {
     room: 'Room',
     state: 'State',
