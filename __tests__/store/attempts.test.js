@@ -9,7 +9,8 @@ import {
 } from '../support/startKiosk';
 
 const everything = () => true;
-const noAnswer = () => Promise.reject(new Error('timeout'));
+const noAnswer = ({ timeout }) =>
+  new Promise((_, reject) => setTimeout(reject, timeout, new Error('timeout')));
 
 test.each([
   ['a server error', problem(500, 'internal'), 'internal'],
@@ -20,7 +21,7 @@ test.each([
     const tablet = await startKiosk();
     tablet.intercept(isAction, answer);
     tablet.book(30);
-    await pass(2 * MINUTE);
+    await pass(3 * MINUTE);
 
     const sends = tablet.requests.filter(isAction);
     expect(sends).toHaveLength(5);
@@ -49,6 +50,7 @@ test('an action that arrived is not called abandoned when all five replies are l
 
 test.each([
   ['no answer', noAnswer],
+  ['no network', () => Promise.reject(new Error('Network Error'))],
   ['a database outage', problem(503, 'unavailable')],
   ["a portal's page", reply(200, 'text/html', '<h1>Sign in to Wi-Fi</h1>')],
   ["a portal's JSON", reply(200, 'application/json', '{"ok":true}')],
@@ -79,7 +81,7 @@ test.each([
   expect(tablet.shown()).toMatchObject([{ pending: true }, tablet.bookings[0]]);
 
   recover();
-  await pass(15_000);
+  await pass(25_000);
   expect(tablet.state()).toMatchObject({ queue: [], notices: [] });
   expect(tablet.saved()).toMatchObject([{}, { version: 2 }]);
 });

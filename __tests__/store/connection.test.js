@@ -62,6 +62,15 @@ describe('the socket', () => {
     expect(new Set(longest).size).toBeGreaterThan(1);
   });
 
+  test('that outlives a short outage is not trusted to have missed nothing', async () => {
+    const tablet = await startKiosk();
+    await tablet.setNetwork(false);
+    tablet.addBooking(standUp);
+    await pass();
+    await tablet.setNetwork(true);
+    expect(tablet.status().state).toBe('busy');
+  });
+
   test('that falls silent is noticed by its ping, and what it missed is read', async () => {
     const tablet = await startKiosk();
     const [socket] = tablet.tenant.sockets;

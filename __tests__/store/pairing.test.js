@@ -191,6 +191,17 @@ describe('remote configuration', () => {
     expect(tablet.shown()).toMatchObject([{ title: 'Retro' }]);
   });
 
+  test('saved at the tablet is not undone by a read that began earlier', async () => {
+    const tablet = await startKiosk();
+    tablet.backend.switches.latencyMs = 2000;
+    tablet.tenant.publish('config.changed', {}, () => true);
+    tablet.tenant.publish = () => {};
+    await pass(2500);
+    tablet.kiosk.pairing.applyConfig(await reassign(tablet));
+    await pass(1000);
+    expect(tablet.state().pairing.config.room.name).toBe('Borealis');
+  });
+
   test('saved at the tablet shows at once, without the socket', async () => {
     const tablet = await startKiosk();
     tablet.tenant.publish = () => {};

@@ -151,7 +151,9 @@ describe('replies, events and reads in any order', () => {
     await tablet.setNetwork(false);
     tablet.tenant.saveBooking({ ...tablet.saved()[0], status: 'cancelled' });
     await pass(MINUTE);
+    tablet.intercept(isAction, slowReply(500));
     await tablet.setNetwork(true);
+    await pass(500);
     expect(tablet.shown()).toEqual([]);
   });
 
