@@ -1,17 +1,16 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import escape from 'escape-html';
 import { createSigningKey } from './keys.js';
 import { ADMIN_GROUP, logins } from './logins.js';
 import { createOidc, OIDC_PATH } from './oidc.js';
-import { sendPage } from './pages.js';
+import { refusalPage, sendHtml } from './pages.js';
 import { createSaml } from './saml.js';
 import { vendors } from './vendors.js';
 
 const DEFAULTS = { vendor: vendors.okta, down: false, faults: {} };
 
 /** One OIDC and one SAML provider on loopback, shared by every tenant that asks for settings. */
-export async function startIdentity({ port = 0 } = {}) {
+export const startIdentity = async ({ port = 0 } = {}) => {
   const switches = { ...DEFAULTS, keys: [await createSigningKey()] };
   const server = createServer().listen(port, '127.0.0.1');
   await once(server, 'listening');
@@ -31,11 +30,7 @@ export async function startIdentity({ port = 0 } = {}) {
       const protocol = url.pathname.startsWith(OIDC_PATH) ? 'oidc' : 'saml';
       await providers[protocol].handle(request, response, url);
     } catch (error) {
-      sendPage(response, {
-        status: 400,
-        title: 'Request refused',
-        body: `<p>${escape(error.message)}</p>`,
-      });
+      sendHtml(response, refusalPage(error.message), 400);
     }
   });
 
@@ -80,4 +75,4 @@ export async function startIdentity({ port = 0 } = {}) {
       await once(server, 'close');
     },
   };
-}
+};

@@ -1,6 +1,6 @@
 import Provider from 'oidc-provider';
 import { logins } from './logins.js';
-import { askForPassword } from './pages.js';
+import { askForPassword, refusalPage } from './pages.js';
 
 export const OIDC_PATH = '/oidc';
 const HOUR = 3600;
@@ -18,12 +18,15 @@ const memoryAdapter = records => model => ({
   destroy: async id => records.delete(`${model}:${id}`),
   revokeByGrantId: async grantId =>
     records.forEach(
-      (record, key) => record.grantId === grantId && records.delete(key),
+      (record, key) =>
+        record.kind === model &&
+        record.grantId === grantId &&
+        records.delete(key),
     ),
 });
 
 // An organisation's own apps are approved in advance, so nobody sees a consent page.
-async function grantEverything({ oidc }) {
+const grantEverything = async ({ oidc }) => {
   const grant = new oidc.provider.Grant({
     clientId: oidc.client.clientId,
     accountId: oidc.session.accountId,
@@ -31,9 +34,9 @@ async function grantEverything({ oidc }) {
   grant.addOIDCScope(oidc.params.scope);
   await grant.save();
   return grant;
-}
+};
 
-export function createOidc(origin, switches) {
+export const createOidc = (origin, switches) => {
   const issuer = origin + OIDC_PATH;
   const client = {
     client_id: 'sidelight',
@@ -42,7 +45,7 @@ export function createOidc(origin, switches) {
   };
   const records = new Map([[`Client:${client.client_id}`, client]]);
 
-  function build() {
+  const build = () => {
     const built = new Provider(issuer, {
       adapter: memoryAdapter(records),
       jwks: { keys: [switches.keys[0].jwk] },
@@ -66,7 +69,7 @@ export function createOidc(origin, switches) {
         },
       }),
       renderError(context, error) {
-        context.body = error;
+        context.body = refusalPage(error.error_description ?? error.error);
       },
       ttl: {
         AccessToken: HOUR,
@@ -86,18 +89,18 @@ export function createOidc(origin, switches) {
       }
     });
     return built;
-  }
+  };
 
   let provider = build();
 
-  async function logIn(request, response) {
+  const logIn = async (request, response) => {
     const account = await askForPassword(request, response);
     if (account) {
       await provider.interactionFinished(request, response, {
         login: { accountId: account.id },
       });
     }
-  }
+  };
 
   return {
     reloadKeys() {
@@ -129,4 +132,4 @@ export function createOidc(origin, switches) {
       return provider.callback()(request, response);
     },
   };
-}
+};

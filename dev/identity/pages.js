@@ -17,15 +17,24 @@ button { margin: 24px 0 16px; border: 0; background: #111827; color: #fff; font-
 [role=alert] { margin-top: 16px; padding: 12px; border-radius: 10px; background: #fdecee; color: #8f1424 }
 small { color: #566072 }`;
 
-export const sendPage = (response, { status = 200, title, body }) =>
-  response.writeHead(status, {
-    'content-type': 'text/html; charset=utf-8',
-    'cache-control': 'no-store',
-  }).end(`<!doctype html>
+const page = ({ title, body }) => `<!doctype html>
 <html lang="en"><meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <link rel="icon" href="data:,"><title>${title}</title><style>${STYLE}</style>
-<main><h1>${title}</h1>${body}</main></html>`);
+<main><h1>${title}</h1>${body}</main></html>`;
+
+export const refusalPage = reason =>
+  page({ title: 'Request refused', body: `<p>${escape(reason)}</p>` });
+
+export const sendHtml = (response, html, status = 200) =>
+  response
+    .writeHead(status, {
+      'content-type': 'text/html; charset=utf-8',
+      'cache-control': 'no-store',
+    })
+    .end(html);
+
+const sendPage = (response, content) => sendHtml(response, page(content));
 
 const loginForm = ({ email, failed }) => `
 <p>Use your work account to continue to Sidelight.</p>
@@ -43,7 +52,7 @@ ${failed ? '<p role="alert">Wrong email or password.</p>' : ''}
 both with “${logins.admin.password}”.</small>`;
 
 /** Resolves to the account once the right password is posted; until then it sends the form. */
-export async function askForPassword(request, response) {
+export const askForPassword = async (request, response) => {
   const form = Object.fromEntries(new URLSearchParams(await text(request)));
   const account = findLogin(form);
   if (!account) {
@@ -56,9 +65,9 @@ export async function askForPassword(request, response) {
     });
   }
   return account;
-}
+};
 
-export function sendAutoPost(response, action, fields) {
+export const sendAutoPost = (response, action, fields) => {
   const inputs = Object.entries(fields).map(
     ([name, value]) =>
       `<input type="hidden" name="${name}" value="${escape(value)}">`,
@@ -68,4 +77,4 @@ export function sendAutoPost(response, action, fields) {
     body: `<form method="post" action="${escape(action)}">${inputs.join('')}
 <button>Continue</button></form><script>document.forms[0].submit()</script>`,
   });
-}
+};

@@ -20,7 +20,7 @@ const readRequest = url =>
     ],
   );
 
-export function createSaml(origin, switches) {
+export const createSaml = (origin, switches) => {
   const metadataUrl = `${origin}/saml/metadata`;
   const acsUrls = new Map();
   const sessions = new Map();
@@ -42,7 +42,7 @@ export function createSaml(origin, switches) {
 
   const metadata = () => identityProvider(switches.keys).getMetadata();
 
-  async function checkSignature(url, issuer) {
+  const checkSignature = async (url, issuer) => {
     const sender = samlify.ServiceProvider({
       metadata: await (await fetch(issuer)).text(),
     });
@@ -54,9 +54,9 @@ export function createSaml(origin, switches) {
         octetString: url.search.slice(1).replace(/&Signature=[^&]*/, ''),
       },
     );
-  }
+  };
 
-  async function sign(fields) {
+  const sign = async fields => {
     const receiver = samlify.ServiceProvider({
       entityID: fields.audience,
       wantAssertionsSigned: fields.signs.includes('assertion'),
@@ -75,9 +75,9 @@ export function createSaml(origin, switches) {
       { customTagReplacement: () => ({ context: samlResponse(fields) }) },
     );
     return context;
-  }
+  };
 
-  async function findSession(request, response, force) {
+  const findSession = async (request, response, force) => {
     const id = request.headers.cookie?.match(`${COOKIE}=([\\w-]+)`)?.[1];
     if (sessions.has(id) && !(force && switches.vendor.asksAgain)) {
       return sessions.get(id);
@@ -93,9 +93,9 @@ export function createSaml(origin, switches) {
       `${COOKIE}=${session.id}; Path=/saml; HttpOnly; SameSite=Lax`,
     );
     return session;
-  }
+  };
 
-  async function signIn(request, response, url) {
+  const signIn = async (request, response, url) => {
     const { id, force, issuer } = readRequest(url);
     const acsUrl = acsUrls.get(issuer);
     if (!acsUrl) {
@@ -127,7 +127,7 @@ export function createSaml(origin, switches) {
         ...switches.faults.saml,
       }),
     });
-  }
+  };
 
   return {
     metadata,
@@ -149,4 +149,4 @@ export function createSaml(origin, switches) {
       return signIn(request, response, url);
     },
   };
-}
+};

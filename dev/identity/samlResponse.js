@@ -3,12 +3,12 @@ import escape from 'escape-html';
 
 const SAML = 'urn:oasis:names:tc:SAML:2.0';
 
-function element(name, attributes, ...children) {
+const element = (name, attributes, ...children) => {
   const written = Object.entries(attributes)
     .filter(([, value]) => value !== undefined)
     .map(([key, value]) => ` ${key}="${escape(value.toJSON?.() ?? value)}"`);
   return `<${name}${written.join('')}>${children.join('')}</${name}>`;
-}
+};
 
 const saml = (name, ...rest) => element(`saml:${name}`, ...rest);
 

@@ -1,14 +1,17 @@
 import { isGoogle } from './protocols/addresses.js';
-import { failed, Refusal } from './refusal.js';
+import { failed, Refusal, stale } from './refusal.js';
 
 // OIDC rounds auth_time down to the second, and no two clocks agree exactly.
-const FRESHNESS_SKEW_MS = 5000;
+export const FRESHNESS_SKEW_MS = 5000;
+
+const UNVERIFIED =
+  'The provider has not verified the address (“email_verified”, or “xms_edov” in Entra ID).';
 
 // toLowerCase() would fold look-alikes such as the Kelvin sign into ASCII.
 const foldCase = address => address.replace(/[A-Z]/g, c => c.toLowerCase());
 
 /** The values at a dotted path, in which a name may itself contain dots. */
-export function claimValues(claims, path) {
+export const claimValues = (claims, path) => {
   if (Array.isArray(claims)) {
     return claims.flatMap(item => claimValues(item, path));
   }
@@ -26,11 +29,11 @@ export function claimValues(claims, path) {
       ? claimValues(value, path.slice(name.length + 1))
       : [];
   });
-}
+};
 
-function whyNotByClaim({ adminClaim, adminValues }, identity) {
+const whyNotByClaim = ({ adminClaim, adminValues }, identity) => {
   if (adminClaim === 'email' && !identity.emailVerified) {
-    return 'The provider has not verified the address.';
+    return UNVERIFIED;
   }
   const values = claimValues(identity.claims, adminClaim);
   if (values.length === 0) {
@@ -39,17 +42,17 @@ function whyNotByClaim({ adminClaim, adminValues }, identity) {
   return values.some(value => adminValues.includes(value))
     ? null
     : `“${adminClaim}” holds none of the admin values.`;
-}
+};
 
-function whyNotByAddress({ adminEmails }, { email, emailVerified }) {
+const whyNotByAddress = ({ adminEmails }, { email, emailVerified }) => {
   if (!email || !adminEmails.map(foldCase).includes(foldCase(email))) {
     return 'The address is not on the admin list.';
   }
-  return emailVerified ? null : 'The provider has not verified the address.';
-}
+  return emailVerified ? null : UNVERIFIED;
+};
 
 /** Why this person is not an admin, or null if they are one. */
-export function adminRefusal(settings, identity) {
+export const adminRefusal = (settings, identity) => {
   const reasons = [
     ...(settings.adminClaim ? [whyNotByClaim(settings, identity)] : []),
     ...(settings.adminEmails.length
@@ -69,32 +72,26 @@ export function adminRefusal(settings, identity) {
     'admin_required',
     reasons.join(' ') || 'Nobody has been made an admin.',
   );
-}
+};
 
 /**
  * The demand for a fresh sign-in passes through the browser, where it can be
  * removed, so only the provider's signed time proves that it asked again.
  */
-export function freshnessRefusal({ authenticatedAt }, startedAt) {
+export const freshnessRefusal = ({ authenticatedAt }, startedAt) => {
   if (!Number.isFinite(authenticatedAt)) {
-    return new Refusal(
-      'sign_in_stale',
-      'The provider did not say when the person signed in.',
-    );
+    return stale('The provider did not say when the person signed in.');
   }
   return authenticatedAt < startedAt - FRESHNESS_SKEW_MS
-    ? new Refusal(
-        'sign_in_stale',
-        'The provider reused an earlier sign-in and did not ask again.',
-      )
+    ? stale('The provider reused an earlier sign-in and did not ask again.')
     : null;
-}
+};
 
 /** Google's one issuer vouches for every Google account; `hd` names the Workspace that manages it. */
-export function outsiderRefusal(
+export const outsiderRefusal = (
   { protocol, provider, adminEmails },
   { claims },
-) {
+) => {
   const isOutsider =
     protocol === 'oidc' &&
     isGoogle(provider.issuer) &&
@@ -106,4 +103,4 @@ export function outsiderRefusal(
         'The Google account is not managed under the domain of any admin address.',
       )
     : null;
-}
+};

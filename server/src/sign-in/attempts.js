@@ -2,9 +2,10 @@ import { MINUTE } from '@sidelight/rules';
 import { cookieOptions } from '../platform/credentials.js';
 import { randomToken, sha256 } from '../platform/secrets.js';
 import { tenantUrl } from '../platform/settings.js';
+import { FRESHNESS_SKEW_MS, freshnessRefusal } from './admission.js';
 import { CLIENTS, needsFreshSignIn } from './clients.js';
 import { protocols } from './protocols/index.js';
-import { expired, failed } from './refusal.js';
+import { expired, failed, stale } from './refusal.js';
 import { readSamlKey } from './settings/samlKey.js';
 import { CLIENT_SECRET, refreshProvider } from './settings/settingsStore.js';
 
@@ -112,4 +113,30 @@ export const verifyAnswer = async (
     answer,
     JSON.parse(checks),
   );
+};
+
+/**
+ * Refuses unless the person signed in for this very attempt. One left open in a
+ * tablet's browser would otherwise look fresh as soon as an admin signs in there.
+ */
+export const requireFreshSignIn = async (db, attempt, identity) => {
+  const refusal = freshnessRefusal(identity, attempt.startedAt);
+  if (refusal) {
+    throw refusal;
+  }
+  const at = new Date(identity.authenticatedAt);
+  const later = await db.transact(
+    tx => tx`
+      with noted as (
+        update sign_in_attempts set subject = ${
+          identity.subject
+        }, authenticated_at = ${at}
+        where state_hash = ${attempt.stateHash})
+      select from sign_in_attempts
+      where subject = ${identity.subject} and authenticated_at = ${at}
+        and started_at > ${new Date(+attempt.startedAt + FRESHNESS_SKEW_MS)}`,
+  );
+  if (later.length > 0) {
+    throw stale('The provider reused the sign-in of a later attempt.');
+  }
 };

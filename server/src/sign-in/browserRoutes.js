@@ -1,8 +1,9 @@
 import formbody from '@fastify/formbody';
 import { MAX_LENGTH } from '@sidelight/rules';
 import * as is from '../platform/schemas.js';
-import { finishSignIn, startSignIn } from './browserFlow.js';
+import { finishSignIn } from './finishSignIn.js';
 import { codeChallenge } from './pkce.js';
+import { startSignIn } from './startSignIn.js';
 
 const MAX_SAML_RESPONSE = 250_000;
 

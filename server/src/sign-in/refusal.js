@@ -13,6 +13,7 @@ export class Refusal extends Error {
 
 export const failed = message => new Refusal('sign_in_failed', message);
 export const expired = message => new Refusal('sign_in_expired', message);
+export const stale = message => new Refusal('sign_in_stale', message);
 export const unavailable = message =>
   new Refusal('provider_unavailable', message);
 

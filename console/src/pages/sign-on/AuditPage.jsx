@@ -15,13 +15,16 @@ const inWords = name =>
     .toLowerCase()
     .replace(/^./, letter => letter.toUpperCase());
 
-const show = value =>
-  typeof value === 'object' ? JSON.stringify(value) : String(value);
-
 const AuditPage = () => {
   const { t } = useTranslation('sign-on');
   const list = useList('/audit-events');
 
+  const show = value => {
+    if (typeof value === 'boolean') {
+      return t(value ? 'audit.yes' : 'audit.no');
+    }
+    return typeof value === 'string' ? value : JSON.stringify(value);
+  };
   const describe = ({ reason, via, ...fields }) =>
     reason ??
     (via && t(`audit.via.${via}`)) ??
@@ -34,7 +37,7 @@ const AuditPage = () => {
   const columns = [
     {
       title: t('audit.event'),
-      width: '26%',
+      width: '25%',
       render: ({ action, target }) => (
         <TwoLines detail={target}>
           <Text
@@ -49,7 +52,7 @@ const AuditPage = () => {
     },
     {
       title: t('audit.who'),
-      width: '24%',
+      width: '28%',
       render: ({ actor, actorKind, address }) => {
         const kind = actorKind && t(`callers.${actorKind}`);
         return (

@@ -53,6 +53,36 @@ const SettingsEditor = ({ signOn, request, onLive }) => {
   const showFirstError = errors =>
     form.getInputNode(Object.keys(errors)[0])?.focus();
 
+  const actions = (
+    <>
+      {runTest.isError && (
+        <Message tone="error">{runTest.error.message}</Message>
+      )}
+      <Group gap="sm">
+        <Button
+          type="submit"
+          variant={canGoLive ? 'default' : 'gradient'}
+          loading={runTest.isPending}
+        >
+          {t('test.run')}
+        </Button>
+        {canGoLive && (
+          <MainButton
+            loading={goLive.isPending}
+            onClick={() => goLive.mutate()}
+          >
+            {t('test.activate')}
+          </MainButton>
+        )}
+        {canGoLive && live && (
+          <Text size="sm" c="dimmed">
+            {t('test.endsSessions')}
+          </Text>
+        )}
+      </Group>
+    </>
+  );
+
   return (
     <Stack
       component="form"
@@ -60,6 +90,14 @@ const SettingsEditor = ({ signOn, request, onLive }) => {
       noValidate
       onSubmit={form.onSubmit(values => runTest.mutate(values), showFirstError)}
     >
+      {live && !test && (
+        <Message tone="success" style={{ overflowWrap: 'anywhere' }}>
+          {t('settings.live', {
+            protocol: t(`protocols.${live.protocol}`),
+            issuer: live.issuer,
+          })}
+        </Message>
+      )}
       {live && test && (
         <Message tone="warning">
           <Group justify="space-between" gap="xs">
@@ -91,32 +129,11 @@ const SettingsEditor = ({ signOn, request, onLive }) => {
       </Step>
       <Divider />
       <Step {...step(4, 'test')}>
-        {test?.result && <TestResult result={test.result} />}
-        {runTest.isError && (
-          <Message tone="error">{runTest.error.message}</Message>
+        {test?.result ? (
+          <TestResult result={test.result}>{actions}</TestResult>
+        ) : (
+          actions
         )}
-        <Group gap="sm">
-          <Button
-            type="submit"
-            variant={canGoLive ? 'default' : 'gradient'}
-            loading={runTest.isPending}
-          >
-            {t('test.run')}
-          </Button>
-          {canGoLive && (
-            <MainButton
-              loading={goLive.isPending}
-              onClick={() => goLive.mutate()}
-            >
-              {t('test.activate')}
-            </MainButton>
-          )}
-          {canGoLive && live && (
-            <Text size="sm" c="dimmed">
-              {t('test.endsSessions')}
-            </Text>
-          )}
-        </Group>
       </Step>
     </Stack>
   );

@@ -16,7 +16,8 @@ const show = value =>
     .map(item => (typeof item === 'string' ? item : JSON.stringify(item)))
     .join(', ');
 
-const TestResult = ({ result }) => {
+/** `children` are the buttons, which come before the long list of claims. */
+const TestResult = ({ result, children }) => {
   const { t } = useTranslation('sign-on');
   const claims = Object.entries(result.claims).sort(([a], [b]) =>
     a.localeCompare(b),
@@ -34,6 +35,7 @@ const TestResult = ({ result }) => {
           <TwoLines detail={detail}>{t(`test.checks.${check}`)}</TwoLines>
         </Group>
       ))}
+      {children}
       {claims.length > 0 && (
         <div>
           <Text size="sm" fw={700} mb={4}>

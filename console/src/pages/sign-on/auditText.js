@@ -5,6 +5,8 @@ export const auditText = {
   who: 'Who',
   details: 'Details',
   when: 'When',
+  yes: 'yes',
+  no: 'no',
   unknown: 'Not identified',
   empty: 'Nothing has happened yet',
   via: {

@@ -14,6 +14,7 @@ export const text = {
   },
   settings: {
     title: 'Single sign-on',
+    live: 'Live over {{protocol}} with {{issuer}}',
     lead: 'Admins and employees sign in through your identity provider. A change goes live only after you have tested it as an admin.',
   },
   setup: {
@@ -76,7 +77,7 @@ export const text = {
     activate: 'Go live',
     endsSessions: 'Everyone else will be signed out.',
     live: 'Single sign-on is live.',
-    notLive: 'These changes are not live yet.',
+    notLive: 'These settings are under test. The earlier ones are still live.',
     discard: 'Discard changes',
     passed: 'The test passed. These settings can go live.',
     failed: 'The test did not pass. Fix what is marked and test again.',

@@ -11,11 +11,11 @@ export const isGoogle = issuer =>
   URL.parse(issuer)?.hostname === 'accounts.google.com';
 
 /** Whether a browser may be sent there to type a password. */
-export function isSafePage(address) {
+export const isSafePage = address => {
   const { protocol, hostname } = URL.parse(address) ?? {};
   return (
     protocol === 'https:' ||
     (protocol === 'http:' &&
       ['localhost', '127.0.0.1', '[::1]'].includes(hostname))
   );
-}
+};

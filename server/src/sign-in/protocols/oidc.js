@@ -1,65 +1,13 @@
 import * as client from 'openid-client';
 import { claimValues } from '../admission.js';
-import { failed, onRefusal, unavailable } from '../refusal.js';
-import { isGoogle, isSafePage, ourAddresses } from './addresses.js';
+import { onRefusal } from '../refusal.js';
+import { isGoogle, ourAddresses } from './addresses.js';
+import { discover } from './oidcDiscovery.js';
 import { refuseOidc } from './oidcErrors.js';
-import { providerFetch } from './providerFetch.js';
 
-const CLOCK_TOLERANCE_SECONDS = 120;
+export { inspect } from './oidcDiscovery.js';
 
-const sendSecret =
-  secret =>
-  (server, ...request) => {
-    const methods = server.token_endpoint_auth_methods_supported ?? [];
-    const method = methods.includes('client_secret_post')
-      ? client.ClientSecretPost
-      : client.ClientSecretBasic;
-    return method(secret)(server, ...request);
-  };
-
-// Nothing is cached: a rotated key works at once, a withdrawn one stops at
-// once, and an outage is noticed before the browser is sent away.
-const discover = ({ outbound, provider, clientSecret }) =>
-  client
-    .discovery(
-      new URL(provider.issuer),
-      provider.clientId,
-      { [client.clockTolerance]: CLOCK_TOLERANCE_SECONDS },
-      sendSecret(clientSecret),
-      {
-        [client.customFetch]: providerFetch(outbound),
-        // The outbound client decides where plain http is allowed.
-        execute: [
-          client.allowInsecureRequests,
-          client.enableNonRepudiationChecks,
-        ],
-      },
-    )
-    .catch(refuseOidc)
-    .catch(({ message }) => {
-      throw unavailable(`The discovery document could not be read. ${message}`);
-    });
-
-export async function inspect(outbound, { issuer, clientId }) {
-  const typed = issuer.replace(/\/\.well-known\/.*/, '');
-  if (!URL.canParse(typed)) {
-    throw failed('The issuer must be a full URL that starts with https://.');
-  }
-  const found = (
-    await discover({ outbound, provider: { issuer: typed, clientId } })
-  ).serverMetadata();
-  if (found.issuer.includes('{tenantid}')) {
-    throw failed(
-      'This issuer accepts every Microsoft organisation. Use the one with your own directory ID in it.',
-    );
-  }
-  if (!isSafePage(found.authorization_endpoint)) {
-    throw failed('The provider has no sign-in page on https.');
-  }
-  return { issuer: found.issuer, clientId };
-}
-
-export async function begin(connection, { state, fresh }) {
+export const begin = async (connection, { state, fresh }) => {
   const configuration = await discover(connection);
   const checks = {
     state,
@@ -84,7 +32,7 @@ export async function begin(connection, { state, fresh }) {
     ...(fresh && { prompt: 'login', max_age: '0' }),
   });
   return { url: url.href, checks };
-}
+};
 
 const text = value => (typeof value === 'string' && value ? value : null);
 
@@ -93,7 +41,7 @@ const vouchesForAddress = claims =>
   Boolean(text(claims.email)) &&
   ['true', '1'].includes(String(claims.email_verified ?? claims.xms_edov));
 
-async function readUserinfo(configuration, tokens, adminClaim) {
+const readUserinfo = async (configuration, tokens, adminClaim) => {
   const signed = tokens.claims();
   const lacksRole = adminClaim && claimValues(signed, adminClaim).length === 0;
   const complete = !lacksRole && signed.name && vouchesForAddress(signed);
@@ -115,9 +63,9 @@ async function readUserinfo(configuration, tokens, adminClaim) {
         return {};
       }),
     );
-}
+};
 
-export async function finish(connection, answer, checks) {
+export const finish = async (connection, answer, checks) => {
   const configuration = await discover(connection);
   const callback = new URL(ourAddresses(connection.serverUrl).redirectUri);
   callback.search = new URLSearchParams(answer);
@@ -152,4 +100,4 @@ export async function finish(connection, answer, checks) {
       ...(claims.hasgroups ? ['groups'] : []),
     ],
   };
-}
+};

@@ -15,7 +15,7 @@ const PROVIDER_ERRORS = {
   ],
 };
 
-function fromProvider(code) {
+const fromProvider = code => {
   if (Object.hasOwn(PROVIDER_ERRORS, code)) {
     return new Refusal(...PROVIDER_ERRORS[code]);
   }
@@ -25,10 +25,10 @@ function fromProvider(code) {
       /^[a-z_]{1,40}$/.test(code) ? code : 'with an error'
     }.`,
   );
-}
+};
 
 /** Rethrows a failure of openid-client as a refusal. */
-export function refuseOidc(error) {
+export const refuseOidc = error => {
   const cause = error.cause instanceof Error ? error.cause : error;
   if (cause instanceof Refusal) {
     throw cause;
@@ -37,4 +37,4 @@ export function refuseOidc(error) {
   throw code
     ? fromProvider(code)
     : failed(`The provider's answer was refused: ${cause.message}.`);
-}
+};

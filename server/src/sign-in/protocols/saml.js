@@ -30,14 +30,14 @@ const REASONS = [
   ],
 ];
 
-function refuseSaml(error) {
+const refuseSaml = error => {
   const [
     ,
     refusal = failed,
     reason = 'The response holds no usable assertion.',
   ] = REASONS.find(([sign]) => sign.test(error.message)) ?? [];
   throw refusal(reason);
-}
+};
 
 const ourSide = serverUrl => ({
   issuer: ourAddresses(serverUrl).entityId,
@@ -52,7 +52,7 @@ const ourSide = serverUrl => ({
 
 // The attempt in the database is single-use and the signed assertion must name its
 // request, which already rules out a replay. So the cache knows that one request only.
-function onlyRequest(requestId) {
+const onlyRequest = requestId => {
   const find = async id => (id === requestId ? new Date().toISOString() : null);
   return {
     saveAsync: find,
@@ -60,7 +60,7 @@ function onlyRequest(requestId) {
     consumeAsync: find,
     removeAsync: find,
   };
-}
+};
 
 const serviceProvider = ({ serverUrl, provider }, requestId, options) =>
   new SAML({
@@ -84,17 +84,17 @@ export const ourMetadata = (serverUrl, { privateKey, certificate }) =>
     publicCerts: certificate,
   });
 
-export async function begin(connection, { state, fresh }) {
+export const begin = async (connection, { state, fresh }) => {
   const requestId = `_${randomBytes(20).toString('hex')}`;
   const url = await serviceProvider(connection, requestId, {
     privateKey: (await connection.signingKey()).privateKey,
     forceAuthn: fresh,
   }).getAuthorizeUrlAsync(state, {});
   return { url, checks: { requestId } };
-}
+};
 
 // The envelope may be unsigned, so it is read only for reasons to refuse.
-function checkEnvelope(xml, acsUrl) {
+const checkEnvelope = (xml, acsUrl) => {
   const response = parseXml(xml, 'The response').documentElement;
   const destination = response.getAttribute('Destination');
   if (destination && destination !== acsUrl) {
@@ -114,9 +114,9 @@ function checkEnvelope(xml, acsUrl) {
       'The assertion is encrypted. Switch assertion encryption off at the provider.',
     );
   }
-}
+};
 
-export async function finish(connection, { SAMLResponse }, { requestId }) {
+export const finish = async (connection, { SAMLResponse }, { requestId }) => {
   const { acsUrl } = ourAddresses(connection.serverUrl);
   checkEnvelope(Buffer.from(SAMLResponse, 'base64').toString(), acsUrl);
   const assertion = await serviceProvider(connection, requestId)
@@ -124,4 +124,4 @@ export async function finish(connection, { SAMLResponse }, { requestId }) {
     .then(({ profile }) => profile.getAssertionXml())
     .catch(refuseSaml);
   return readAssertion(assertion, { acsUrl, requestId });
-}
+};

@@ -22,7 +22,7 @@ const DISPLAY_NAME = [
 ];
 
 // node-saml keeps only the last of a repeated attribute, and Keycloak repeats one for each role.
-function readAttributes(assertion) {
+const readAttributes = assertion => {
   const attributes = new Map();
   for (const node of select(
     'saml:AttributeStatement/saml:Attribute',
@@ -35,10 +35,10 @@ function readAttributes(assertion) {
     attributes.set(name, [...(attributes.get(name) ?? []), ...values]);
   }
   return attributes;
-}
+};
 
 // node-saml only warns about a wrong recipient.
-function checkRecipient(assertion, { acsUrl, requestId }) {
+const checkRecipient = (assertion, { acsUrl, requestId }) => {
   const meantForUs = select(
     `saml:Subject/saml:SubjectConfirmation[@Method="${BEARER}"]/saml:SubjectConfirmationData`,
     assertion,
@@ -50,10 +50,10 @@ function checkRecipient(assertion, { acsUrl, requestId }) {
   if (!meantForUs) {
     throw failed(`The assertion's recipient is not ${acsUrl}.`);
   }
-}
+};
 
 /** The identity in an assertion whose signature has been verified. */
-export function readAssertion(xml, expected) {
+export const readAssertion = (xml, expected) => {
   const assertion = parseXml(xml, 'The assertion').documentElement;
   checkRecipient(assertion, expected);
 
@@ -82,4 +82,4 @@ export function readAssertion(xml, expected) {
     claims: { NameID: [nameId], ...Object.fromEntries(attributes) },
     withheldClaims: attributes.has(ENTRA_GROUPS_LINK) ? [ENTRA_GROUPS] : [],
   };
-}
+};

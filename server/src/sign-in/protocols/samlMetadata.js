@@ -7,7 +7,7 @@ import { parseXml, select, selectText } from './xml.js';
 const REDIRECT = 'urn:oasis:names:tc:SAML:2.0:bindings:HTTP-Redirect';
 const MAX_CERTIFICATES = 10;
 
-function readCertificate({ textContent }) {
+const readCertificate = ({ textContent }) => {
   try {
     const certificate = new X509Certificate(Buffer.from(textContent, 'base64'));
     return {
@@ -18,9 +18,9 @@ function readCertificate({ textContent }) {
   } catch {
     throw failed('The metadata holds a certificate that cannot be read.');
   }
-}
+};
 
-export function parseMetadata(xml) {
+export const parseMetadata = xml => {
   const providers = select(
     '//md:EntityDescriptor[@entityID!=""]/md:IDPSSODescriptor',
     parseXml(xml, 'The metadata'),
@@ -52,20 +52,20 @@ export function parseMetadata(xml) {
     signInUrl,
     certificates: certificates.map(readCertificate),
   };
-}
+};
 
-async function fetchMetadata(outbound, metadataUrl) {
+const fetchMetadata = async (outbound, metadataUrl) => {
   const response = await providerFetch(outbound)(metadataUrl);
   if (!response.ok) {
     throw unavailable(`The metadata address answered ${response.status}.`);
   }
   return { ...parseMetadata(await response.text()), metadataUrl };
-}
+};
 
 const knock = (outbound, { signInUrl }) =>
   providerFetch(outbound)(signInUrl, { redirect: 'manual', discardBody: true });
 
-export async function inspect(outbound, { metadataUrl, metadataXml }) {
+export const inspect = async (outbound, { metadataUrl, metadataXml }) => {
   const provider = metadataUrl
     ? await fetchMetadata(outbound, metadataUrl)
     : { ...parseMetadata(metadataXml), metadataXml };
@@ -75,13 +75,13 @@ export async function inspect(outbound, { metadataUrl, metadataXml }) {
     onRefusal(() => false),
   );
   return { ...provider, answersServer };
-}
+};
 
 /**
  * The provider as it is now, with any certificate it has rolled over to. Unreadable
  * metadata leaves the last good copy in force, unless the sign-in page is down too.
  */
-export async function refresh(outbound, provider) {
+export const refresh = async (outbound, provider) => {
   const latest =
     provider.metadataUrl &&
     (await fetchMetadata(outbound, provider.metadataUrl).catch(
@@ -94,4 +94,4 @@ export async function refresh(outbound, provider) {
     await knock(outbound, provider);
   }
   return provider;
-}
+};

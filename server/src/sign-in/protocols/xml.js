@@ -22,7 +22,7 @@ const isDeeperThan = (node, levels) =>
   Array.from(node.childNodes).some(child => isDeeperThan(child, levels - 1));
 
 /** `what` names the document in a refusal: "The response", "The metadata". */
-export function parseXml(xml, what) {
+export const parseXml = (xml, what) => {
   if (/<!DOCTYPE/i.test(xml)) {
     throw failed(`${what} contains a DOCTYPE.`);
   }
@@ -45,4 +45,4 @@ export function parseXml(xml, what) {
     throw failed(`${what} is nested too deeply.`);
   }
   return document;
-}
+};
