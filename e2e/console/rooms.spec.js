@@ -77,6 +77,7 @@ test('a refused edit keeps what was typed, and leaving asks first', async ({
   await finish(dialog, 'Save');
 
   await expect(rows(page)).toContainText(['Harbour', /Summit.*east wing/]);
+  await expect(button(page, 'Actions for Summit')).toBeFocused();
 });
 
 test('deleting a room in use says so first', async ({

@@ -49,7 +49,7 @@ const DataTable = ({ label, list, columns, empty, toolbar }) => {
       aria-label={label}
       className={classes.table}
       borderColor="var(--hairline)"
-      horizontalSpacing="md"
+      horizontalSpacing="sm"
       verticalSpacing="sm"
     >
       <Table.Thead>

@@ -3,7 +3,7 @@
   overflow-x: auto;
   scroll-margin-top: 100vh;
   /* The query below is in this unit, so more columns ask for more width. */
-  font-size: max(1rem, var(--columns) / 7 * 1rem);
+  font-size: max(1rem, var(--columns) / 7.3 * 1rem);
 }
 
 .bar {
@@ -23,6 +23,10 @@
 
 .table td {
   overflow-wrap: anywhere;
+}
+
+.table :where(th, td):where(:first-child) {
+  padding-left: var(--mantine-spacing-md);
 }
 
 .table td[data-lead] {
@@ -64,7 +68,7 @@
   .table td[data-label]:not(:empty) {
     display: grid;
     order: 2;
-    flex: 1 1 13.5rem;
+    flex: 1 1 15rem;
     grid-template-columns: 7.5rem minmax(0, 1fr);
     align-items: baseline;
     justify-items: start;

@@ -1,10 +1,11 @@
 import { TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import { mdiMagnify } from '@mdi/js';
+import { MAX_LENGTH } from '@sidelight/rules';
 import Icon from './Icon.jsx';
 
 /** Calls `onSearch` when typing pauses, with undefined once it is empty. */
-const SearchField = ({ label, onSearch }) => {
+const SearchField = ({ label, onSearch, ...props }) => {
   const search = useDebouncedCallback(onSearch, 200);
   return (
     <TextInput
@@ -15,6 +16,8 @@ const SearchField = ({ label, onSearch }) => {
       onChange={event => search(event.target.value.trim() || undefined)}
       flex="1 1 14rem"
       maw={380}
+      maxLength={MAX_LENGTH.name}
+      {...props}
     />
   );
 };

@@ -21,7 +21,7 @@ const Navigation = ({ onNavigate }) => {
               label={t(nav.labelKey, { ns: area })}
               leftSection={<Icon path={nav.icon} />}
               onClick={onNavigate}
-              mih={{ base: 44, md: 38 }}
+              mih={{ base: 44, lg: 38 }}
               py={0}
               bdrs="md"
               fw={700}

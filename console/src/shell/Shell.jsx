@@ -15,15 +15,15 @@ const Shell = ({ session }) => {
   return (
     <AppShell
       className={classes.shell}
-      header={{ height: { base: 60, md: 0 } }}
+      header={{ height: { base: 60, lg: 0 } }}
       navbar={{
         width: 248,
-        breakpoint: 'md',
+        breakpoint: 'lg',
         collapsed: { mobile: !menuOpen },
       }}
       padding={{ base: 'md', md: 'xl' }}
     >
-      <AppShell.Header hiddenFrom="md">
+      <AppShell.Header hiddenFrom="lg">
         <Group h="100%" px="md" justify="space-between">
           <Logo />
           <Burger
@@ -43,7 +43,7 @@ const Shell = ({ session }) => {
         className={classes.navbar}
         mod={{ open: menuOpen }}
       >
-        <Box visibleFrom="md" px={24} pt={34}>
+        <Box visibleFrom="lg" px={24} pt={34}>
           <Logo />
         </Box>
         <Navigation onNavigate={menu.close} />

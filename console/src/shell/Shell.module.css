@@ -7,7 +7,7 @@
 }
 
 /* A menu that has slid away must leave the tab order too. */
-@media (width < 62em) {
+@media (width < 75em) {
   .navbar:not([data-open]) {
     visibility: hidden;
   }

@@ -66,14 +66,28 @@ export const addImportRoutes = (
       ]),
     );
 
+  // Locking the sites makes imports take turns. Of the rest only what changes is
+  // locked, so that people can go on booking the other rooms.
+  const planUnderLock = async (tx, file) => {
+    const sites = await tx`
+      select id, name from sites order by id for no key update`;
+    const all = await tx`select * from ${tx(table)}`;
+    const changing = new Set(
+      plan(file, [sites, all])
+        .rows.filter(({ outcome }) => outcome === 'update')
+        .map(({ current }) => current.id),
+    );
+    const locked = await tx`
+      select * from ${tx(table)} where id = any(${[...changing]})
+      order by id for no key update`;
+    const others = all.filter(({ id }) => !changing.has(id));
+    return plan(file, [sites, [...others, ...locked]]);
+  };
+
   const confirm = request => {
     const file = readFile(request);
     return request.db.transact(async tx => {
-      // Locking the sites makes simultaneous imports take turns.
-      const result = plan(file, [
-        await tx`select id, name from sites order by id for no key update`,
-        await tx`select * from ${tx(table)} order by id for no key update`,
-      ]);
+      const result = await planUnderLock(tx, file);
       if (!request.query.skipInvalid) {
         requireNoProblem(result);
       }

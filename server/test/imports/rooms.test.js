@@ -1,4 +1,5 @@
 import { IMPORT_LIMITS } from '@sidelight/rules';
+import { lockRoom } from '../../src/rooms/roomQueries.js';
 import { startServer } from '../support/server.js';
 
 let server;
@@ -63,6 +64,17 @@ test('an update keeps what the file leaves out, and reaches the kiosk', async ()
     room: { id: room.id, name: 'Harbour', floor: 4, capacity: 10, ...kept },
   });
   expect((await tenant.api.ok.get('/rooms')).items).toHaveLength(1);
+});
+
+test('an import does not wait for a room that it leaves unchanged', async () => {
+  const room = await tenant.addRoom({ name: 'Harbour', floor: 3, capacity: 8 });
+
+  const { counts } = await tenant.db.transact(async tx => {
+    await lockRoom(tx, room.id);
+    return send('', FILE);
+  });
+
+  expect(counts).toMatchObject({ create: 1, unchanged: 1 });
 });
 
 test('a bad row stops the import unless it is to be skipped', async () => {

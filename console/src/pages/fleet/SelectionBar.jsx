@@ -35,7 +35,7 @@ const SelectionBar = ({ selected, search, list, open }) => {
         radius="lg"
         shadow="xl"
         bd="1px solid blue.3"
-        mx="md"
+        maw="calc(100vw - 2rem)"
         style={{ flexWrap: 'wrap', justifyContent: 'center' }}
       >
         <Text size="sm" fw={700} px="xs">
