@@ -96,6 +96,14 @@ test('a tablet unpaired with a screen open goes to Setup and stays there', async
   expect(screen.getByLabelText('Server address')).toBeOnTheScreen();
 });
 
+test('a tablet reassigned with a screen open shows its new room', async () => {
+  const { admin, kioskId, tenant } = await openDetail();
+  const { id: roomId } = tenant.addRoom({ name: 'Orchard' });
+  await act(() => admin.patch(`/kiosks/${kioskId}`, { roomId }));
+  await pass();
+  expect([isHome(), shows('Orchard')]).toEqual([true, true]);
+});
+
 test('a screen that crashes is reported, and Room Home comes back', async () => {
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
   const Scanner = () => {

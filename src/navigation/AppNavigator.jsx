@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useDevice } from '../contexts/DeviceContext';
-import { useIdleReturn } from '../hooks/useIdleReturn';
+import { useReturnHome } from '../hooks/useReturnHome';
 import { useKiosk } from '../hooks/useKiosk';
 import LocaleProvider from '../i18n/LocaleProvider';
 import { colors, ThemeProvider } from '../theme';
@@ -20,7 +20,7 @@ const noteTouch = () => {
 const AppNavigator = () => {
   const { isPaired, room, tenant, language, largeText } = useKiosk();
   const { keepAwake } = useDevice();
-  useIdleReturn(isPaired);
+  useReturnHome(isPaired, room?.id);
 
   useEffect(() => {
     keepAwake.activate();

@@ -25,9 +25,7 @@ const ListRow = ({
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       <View style={styles.text}>
-        <AppText variant="heading" numberOfLines={2}>
-          {title}
-        </AppText>
+        <AppText variant="heading">{title}</AppText>
         {Boolean(subtitle) && (
           <AppText variant="label" color={colors.secondary}>
             {subtitle}

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { MINUTE } from '@sidelight/rules';
 import { useDevice } from '../contexts/DeviceContext';
 import { navigationRef, returnHome } from '../navigation/navigationRef';
@@ -10,9 +10,20 @@ const SIGN_IN_IDLE = 3 * MINUTE;
 const isSigningIn = isPaired =>
   !isPaired || navigationRef.current?.getCurrentRoute()?.name === 'AdminSignIn';
 
-/** Goes home when nobody is there, and on a return to the foreground. Unpaired, home is Setup's first step. */
-export const useIdleReturn = isPaired => {
+/**
+ * Goes home when nobody is there, on a return to the foreground, and when the
+ * kiosk is given another room. Unpaired, home is Setup's first step.
+ */
+export const useReturnHome = (isPaired, roomId) => {
   const { timers, lifecycle } = useDevice();
+  const shownRoomId = useRef(roomId);
+
+  useEffect(() => {
+    if (shownRoomId.current && roomId && shownRoomId.current !== roomId) {
+      returnHome();
+    }
+    shownRoomId.current = roomId;
+  }, [roomId]);
 
   useEffect(() => {
     const start = () =>
