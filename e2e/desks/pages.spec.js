@@ -20,6 +20,10 @@ test('an admin adds, imports, edits and deletes desks', async ({
     await page.getByRole('menuitem', { name: item }).click();
   };
   await officeOf(tenant).bookDesk({ name: 'Corner' });
+  await tenant.api.ok.post('/sites', {
+    name: 'Lisbon',
+    timezone: 'Europe/Lisbon',
+  });
   await openAs(page, await tenant.as('consoleAdmin'), '/console/desks');
 
   await button('Add desk').click();
@@ -27,13 +31,16 @@ test('an admin adds, imports, edits and deletes desks', async ({
   await button('Save').click();
   await expect(page.getByText('Enter a whole number')).toBeVisible();
   await page.getByLabel('Floor').fill('-1');
+  await page.getByLabel('Site', { exact: true }).selectOption('Lisbon');
   await button('Save').click();
 
   await page.getByRole('button', { name: 'Import' }).click();
   await page.locator('input[type=file]').setInputFiles({
     name: 'desks.csv',
     mimeType: 'text/csv',
-    buffer: Buffer.from('Name,Floor\nAisle,2\nCorner,5\n'),
+    buffer: Buffer.from(
+      'Name,Floor,Site\nAisle,2,Lisbon\nCorner,5,Main office',
+    ),
   });
   await page.getByRole('button', { name: 'Import 2' }).click();
   await expect(
@@ -44,7 +51,7 @@ test('an admin adds, imports, edits and deletes desks', async ({
   await page.getByLabel('Zone').fill('east wing');
   await button('Save').click();
   await expect(
-    page.getByRole('row', { name: 'Window Floor -1, east wing' }),
+    page.getByRole('row', { name: 'Window Floor -1, east wing Lisbon' }),
   ).toBeVisible();
   await expectAccessible(page);
 
@@ -76,13 +83,14 @@ test('an employee is told when a desk has just gone, books another and cancels i
 
   const book = page.getByRole('button', { name: 'Book', exact: true });
   await page.getByRole('button', { name: 'Book a desk' }).click();
-  await page.getByLabel('Day').fill(TOMORROW);
+  await expect(page.getByLabel('Day')).toHaveValue(TOMORROW);
   await page.getByRole('radio', { name: 'Corner' }).click();
   await (
     await office.signIn()
   ).ok.post('/desk-bookings', { deskId: desk.id, date: TOMORROW });
   await book.click();
   await expect(page.getByText('Corner is taken on that day.')).toBeVisible();
+  await expect(page.getByRole('radio')).toHaveCount(1);
   await expectAccessible(page);
 
   await page.getByRole('radio', { name: 'Window' }).click();

@@ -4,6 +4,8 @@ import { join } from 'node:path';
 import { openPairedKiosk } from './kiosk.js';
 import { test as base, expect } from './test.js';
 
+const SIDE = 480;
+
 /** Tests in a Chromium whose camera shows `media.picture` and whose microphone plays `media.sound`. */
 export const test = base.extend({
   media: [
@@ -11,7 +13,7 @@ export const test = base.extend({
     async ({}, provide) => {
       const folder = await mkdtemp(join(tmpdir(), 'sidelight-media-'));
       const media = {
-        picture: join(folder, 'camera.mjpeg'),
+        picture: join(folder, 'camera.y4m'),
         sound: join(folder, 'microphone.wav'),
       };
       await provide(media);
@@ -52,9 +54,29 @@ export const test = base.extend({
     }),
 });
 
-/** Puts a picture of `element` in front of the camera. */
-export const showToCamera = async (media, element) =>
-  writeFile(media.picture, await element.screenshot({ type: 'jpeg' }));
+/** Puts a screenshot of `element` in front of the camera, as a grey film of one frame. */
+export const showToCamera = async (media, element) => {
+  const brightness = await element.page().evaluate(
+    async ([png, side]) => {
+      const canvas = new OffscreenCanvas(side, side).getContext('2d');
+      canvas.drawImage(
+        await createImageBitmap(new Blob([png])),
+        0,
+        0,
+        side,
+        side,
+      );
+      const { data } = canvas.getImageData(0, 0, side, side);
+      return data.filter((_, index) => index % 4 === 1);
+    },
+    [new Uint8Array(await element.screenshot()), SIDE],
+  );
+  await writeFile(media.picture, [
+    `YUV4MPEG2 W${SIDE} H${SIDE} F10:1 C420\nFRAME\n`,
+    brightness,
+    Buffer.alloc(brightness.length / 2, 128),
+  ]);
+};
 
 /** Holds the microphone button until `speaking()` is done. */
 export const holdToTalk = async (page, speaking, name = 'Hold to talk') => {

@@ -5,13 +5,13 @@ import Dialog from '../components/Dialog.jsx';
 import Loaded from '../components/Loaded.jsx';
 import BookDeskForm from './BookDeskForm.jsx';
 
-const BookDeskDialog = ({ onClose }) => {
+const BookDeskDialog = ({ bookings = [], onClose }) => {
   const { t } = useTranslation('employee');
   // Not kept: each site carries its own "today".
   const sites = useAll('/desk-sites', {}, { gcTime: 0 });
 
   return sites.data?.length ? (
-    <BookDeskForm sites={sites.data} onClose={onClose} />
+    <BookDeskForm sites={sites.data} bookings={bookings} onClose={onClose} />
   ) : (
     <Dialog title={t('booking.open')} onClose={onClose}>
       <Loaded query={sites}>{() => <Text>{t('booking.noDesks')}</Text>}</Loaded>

@@ -3,16 +3,26 @@ import { useForm } from '@mantine/form';
 import { DESK_DAYS_AHEAD, shiftDate } from '@sidelight/rules';
 import { useTranslation } from 'react-i18next';
 import { api } from '../api/client.js';
+import { queryClient } from '../api/queryClient.js';
 import FormDialog from '../components/FormDialog.jsx';
 import { requiredChoice } from '../utils/validation.js';
 import FreeDesks from './FreeDesks.jsx';
 import { dayName } from './wording.js';
 
-const BookDeskForm = ({ sites, onClose }) => {
+const firstOpenDay = (day, bookings) =>
+  bookings.some(({ date }) => date === day)
+    ? firstOpenDay(shiftDate(day, 1), bookings)
+    : day;
+
+const BookDeskForm = ({ sites, bookings, onClose }) => {
   const { t } = useTranslation('employee');
   const usual = sites.find(site => site.isUsual) ?? sites[0];
   const form = useForm({
-    initialValues: { siteId: usual.id, date: usual.today, deskId: null },
+    initialValues: {
+      siteId: usual.id,
+      date: firstOpenDay(usual.today, bookings),
+      deskId: null,
+    },
     validate: { deskId: requiredChoice },
     onValuesChange: (values, before) => {
       if (values.siteId !== before.siteId || values.date !== before.date) {
@@ -25,12 +35,19 @@ const BookDeskForm = ({ sites, onClose }) => {
   const last = shiftDate(today, DESK_DAYS_AHEAD);
   const isBookable = date >= today && date <= last;
 
+  const book = ({ deskId }) =>
+    api.post('/desk-bookings', { deskId, date }).catch(error => {
+      // The desk may have just gone, or the booking been made and its reply lost.
+      queryClient.invalidateQueries();
+      throw error;
+    });
+
   return (
     <FormDialog
       title={t('booking.open')}
       submitLabel={t('booking.submit')}
       form={form}
-      onSubmit={({ deskId }) => api.post('/desk-bookings', { deskId, date })}
+      onSubmit={book}
       success={({ deskName }) =>
         t('booking.done', { name: deskName, day: dayName(date) })
       }

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useResource } from '../api/hooks.js';
 import Message from '../components/Message.jsx';
 
-const SIZE = 256;
+// As large as the phone allows: a tablet's front camera has a fixed focus.
+const SQUARE = { width: '100%', height: 'auto', aspectRatio: 1 };
 
 const DeskCode = ({ booking }) => {
   const { t } = useTranslation('employee');
@@ -25,11 +26,11 @@ const DeskCode = ({ booking }) => {
         <QRCodeSVG
           value={JSON.stringify(data)}
           title={t('today.code', { name: booking.deskName })}
-          size={SIZE}
-          marginSize={4}
+          style={SQUARE}
+          marginSize={2}
         />
       ) : (
-        <Skeleton width={SIZE} height={SIZE} />
+        <Skeleton style={SQUARE} />
       )}
       <Text size="sm" c="dimmed">
         {t('today.guide')}

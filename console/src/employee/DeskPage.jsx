@@ -54,7 +54,7 @@ const DeskPage = () => {
           <MainButton
             icon={mdiPlus}
             h={44}
-            onClick={() => open(BookDeskDialog)}
+            onClick={() => open(BookDeskDialog, { bookings: bookings.data })}
           >
             {t('booking.open')}
           </MainButton>

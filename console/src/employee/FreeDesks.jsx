@@ -49,7 +49,13 @@ const FreeDesks = ({ siteId, date, ...inputProps }) => {
   return (
     <>
       <Group>
-        <SearchField label={t('booking.search')} onSearch={setSearch} />
+        <SearchField
+          label={t('booking.search')}
+          onSearch={text => {
+            setSearch(text);
+            inputProps.onChange(null);
+          }}
+        />
       </Group>
       <Radio.Group
         size="md"

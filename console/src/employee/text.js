@@ -7,7 +7,7 @@ export const text = {
     heading: 'Today',
     code: 'Code for {{name}}',
     guide:
-      'At any room display, tap “Scan desk QR” and hold this up to the camera. The code renews itself.',
+      'At any room display on site, tap “Scan desk QR” and hold this up to the camera. The code renews itself.',
     confirmed: 'Desk confirmed',
     confirmedAt: 'Confirmed at {{time}}. It is yours for the day.',
     none: 'No desk booked for today',

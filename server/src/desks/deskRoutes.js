@@ -1,6 +1,7 @@
 import { MAX_LENGTH, localDate } from '@sidelight/rules';
 import { audit } from '../audit/audit.js';
 import { MANAGERS, READERS } from '../platform/access.js';
+import { idempotencyHeaders, transactOnce } from '../platform/idempotency.js';
 import { pageByName, pageOf, pageQuery } from '../platform/paging.js';
 import { Problem, found } from '../platform/problems.js';
 import * as is from '../platform/schemas.js';
@@ -36,10 +37,13 @@ const requireUnbooked = async (tx, desk, now) => {
 
 export const addDeskRoutes = (app, { clock }) => {
   const save = (request, action) =>
-    request.db.transact(async tx => {
+    transactOnce(request, async tx => {
       const { id } = request.params;
       const before = id && (await lockDesk(tx, id));
-      const desk = await saveDesk(tx, { before, changes: request.body });
+      // A taken name must leave the transaction able to record that answer.
+      const desk = await tx.savepoint(inner =>
+        saveDesk(inner, { before, changes: request.body }),
+      );
       await audit(tx, request, action, desk.name, request.body);
       return desk;
     });
@@ -82,6 +86,7 @@ export const addDeskRoutes = (app, { clock }) => {
     schema: {
       tags,
       summary: 'Add a desk',
+      headers: idempotencyHeaders,
       body: is.object(requiredDeskFields, optionalDeskFields),
       response: { 201: deskSchema },
     },
@@ -113,6 +118,7 @@ export const addDeskRoutes = (app, { clock }) => {
     schema: {
       tags,
       summary: 'Change a desk',
+      headers: idempotencyHeaders,
       params: is.idParams,
       body: is.changes({ ...requiredDeskFields, ...optionalDeskFields }),
       response: { 200: deskSchema },
@@ -127,12 +133,13 @@ export const addDeskRoutes = (app, { clock }) => {
       summary: 'Delete a desk',
       description:
         'A desk that is booked from today on answers 409 in_use. With force=true its bookings are deleted too.',
+      headers: idempotencyHeaders,
       params: is.idParams,
       querystring: is.object({}, { force: is.boolean }),
       response: is.noContent,
     },
     async handler(request, reply) {
-      await request.db.transact(async tx => {
+      await transactOnce(request, async tx => {
         const desk = await lockDesk(tx, request.params.id);
         if (!request.query.force) {
           await requireUnbooked(tx, desk, clock.now());

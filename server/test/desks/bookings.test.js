@@ -47,6 +47,22 @@ describe('admins', () => {
     ).toBe('409 name_taken');
   });
 
+  test('get the first answer when they repeat a write', async () => {
+    const twice = async (key, method, path, body) => {
+      const send = () =>
+        tenant.api[method](path, body, { 'idempotency-key': key });
+      const [first, second] = await Promise.all([send(), send()]);
+      expect(second.body).toEqual(first.body);
+      return second;
+    };
+    const desk = { name: 'Window', floor: 3 };
+    const { id } = (await twice('add', 'post', '/desks', desk)).body;
+    expect(verdict(await twice('again', 'post', '/desks', desk))).toBe(
+      '409 name_taken',
+    );
+    expect((await twice('remove', 'delete', `/desks/${id}`)).status).toBe(204);
+  });
+
   test('delete a booked desk only by force', async () => {
     const { desk, employee } = await office.bookDesk();
     const refused = await tenant.api.delete(`/desks/${desk.id}`);

@@ -28,6 +28,16 @@ const read = ({ language, text }) => ({
 const seeded = { seed: 11, numRuns: 1000 };
 
 describe.each(LANGUAGES)('%s', language => {
+  test('the phrases that the kiosk suggests are understood', () => {
+    const file = `../../../src/i18n/locales/${language}/voice.json`;
+    const { examples } = JSON.parse(
+      readFileSync(new URL(file, import.meta.url)),
+    );
+    expect(
+      COMMANDS.map(name => readIntent(examples[name], language).intent),
+    ).toEqual(COMMANDS);
+  });
+
   test.each([...COMMANDS, 'unknown'])('%s', intent => {
     const expected = phrases.filter(
       phrase => phrase.language === language && phrase.intent === intent,

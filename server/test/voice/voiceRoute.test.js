@@ -69,8 +69,8 @@ test('a recording becomes a transcript and an intent, and only those are stored'
 });
 
 test('it is heard in the kiosk’s language, or else the tenant’s', async () => {
-  tenant = await server.addTenant({ defaultLanguage: 'de' });
-  kiosk = await pairIn(tenant);
+  const admin = await tenant.as('consoleAdmin');
+  await admin.ok.patch('/tenant', { defaultLanguage: 'de' });
   answer = says('Noch eine Viertelstunde, bitte.');
   expect(await send(kiosk)).toMatchObject({
     intent: 'extend',

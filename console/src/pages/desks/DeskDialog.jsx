@@ -50,7 +50,11 @@ const DeskDialog = ({ desk, onClose }) => {
     >
       <TextInput data-autofocus {...field('name')} />
       {sites.length > 1 && (
-        <NativeSelect data={['', ...siteOptions(sites)]} {...field('siteId')} />
+        <NativeSelect
+          data={['', ...siteOptions(sites)]}
+          {...field('siteId')}
+          label={t('fields.site')}
+        />
       )}
       <TextInput {...field('floor')} />
       <TextInput description={t('fields.zoneHint')} {...field('zone')} />

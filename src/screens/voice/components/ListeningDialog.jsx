@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { AppText, Dialog, IconTile } from '../../../components/common';
-import { colors, spacing, useTheme } from '../../../theme';
+import { Dialog, IconTile } from '../../../components/common';
+import { spacing, useTheme } from '../../../theme';
+import Examples from './Examples';
 
 const ListeningDialog = ({ phase, onClose }) => {
   const { t } = useTranslation('voice');
@@ -28,10 +29,8 @@ const ListeningDialog = ({ phase, onClose }) => {
   return (
     <Dialog title={t('listening')} message={t('letGo')} onClose={onClose}>
       <View style={[styles.row, { gap: px(spacing.xl) }]}>
-        <IconTile icon="microphone" size={96} />
-        <AppText variant="heading" color={colors.ink} style={styles.examples}>
-          {t('examples')}
-        </AppText>
+        <IconTile icon="microphone" size={80} />
+        <Examples />
       </View>
     </Dialog>
   );
@@ -39,7 +38,6 @@ const ListeningDialog = ({ phase, onClose }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  examples: { flex: 1 },
   spinner: { padding: spacing.xl },
 });
 

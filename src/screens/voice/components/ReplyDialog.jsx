@@ -8,7 +8,7 @@ import Transcript from './Transcript';
 const SHOWN_SECONDS = 10;
 
 /** Shows and says why nothing was done. */
-const ReplyDialog = ({ reply, advice, transcript, onClose }) => {
+const ReplyDialog = ({ reply, transcript, onClose, children }) => {
   const { t } = useTranslation();
   const say = useEffectEvent(useReply().say);
   useCountdown(SHOWN_SECONDS, onClose);
@@ -20,11 +20,11 @@ const ReplyDialog = ({ reply, advice, transcript, onClose }) => {
   return (
     <Dialog
       title={reply}
-      message={advice}
       actions={[{ label: t('close'), variant: 'secondary', onPress: onClose }]}
       onClose={onClose}
     >
       {transcript !== undefined && <Transcript text={transcript} />}
+      {children}
     </Dialog>
   );
 };

@@ -10,6 +10,7 @@ import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { useVoiceRequest } from '../../../hooks/useVoiceRequest';
 import { activity } from '../../../navigation/signals';
 import CommandDialog from './CommandDialog';
+import Examples from './Examples';
 import ListeningDialog from './ListeningDialog';
 import ReplyDialog from './ReplyDialog';
 
@@ -78,9 +79,10 @@ const VoiceAssistant = ({ microphone }) => {
         <ReplyDialog
           reply={t('unknown')}
           transcript={request.transcript}
-          advice={t('examples')}
           onClose={close}
-        />
+        >
+          <Examples />
+        </ReplyDialog>
       )}
       {isUnderstood && <CommandDialog request={request} onClose={close} />}
     </>
