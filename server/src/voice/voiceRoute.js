@@ -59,7 +59,7 @@ export const addVoiceRoute = async (
     try {
       return await transcribe(speechUrl, recording);
     } catch (err) {
-      request.log.warn({ err }, 'speech service failed');
+      request.log.warn({ err: err.cause ?? err }, 'speech service failed');
       throw new Problem(
         502,
         'speech_failed',
