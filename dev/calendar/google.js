@@ -92,6 +92,7 @@ const fromGoogle = body => {
     ...(body.end?.date === null && { isAllDay: false }),
     ...(body.visibility && { isPrivate: body.visibility === 'private' }),
     ...(body.location && { location: body.location }),
+    ...(body.status === 'confirmed' && { state: 'busy' }),
     ...(body.transparency === 'transparent' && { state: 'free' }),
     ...(answer?.responseStatus === 'declined' && {
       state: 'declined',
@@ -162,7 +163,7 @@ const apis = async (api, { store, conditions }) => {
     url: `${EVENTS}/:id`,
     handler: async ({ method, room, params, headers, body }, reply) => {
       const event = room.events.get(params.id);
-      if (!event || isGone(event)) {
+      if (!event || (isGone(event) && method === 'DELETE')) {
         return refuse(reply, event ? 410 : 404);
       }
       if (headers['if-match'] && headers['if-match'] !== `"${event.version}"`) {

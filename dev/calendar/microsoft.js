@@ -116,7 +116,10 @@ const graph = async (api, { store, conditions }) => {
     const { transactionId } = body;
     const id =
       [...room.events.values()].find(
-        event => transactionId && event.transactionId === transactionId,
+        event =>
+          transactionId &&
+          event.transactionId === transactionId &&
+          event.state !== 'deleted',
       )?.id ??
       store.addEvent(room.resourceId, {
         ...fromGraph(body),

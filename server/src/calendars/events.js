@@ -10,6 +10,7 @@ import { MAX_EVENTS } from './limits.js';
 //            A series' occurrences have the ids `ID#…`.
 
 const MARK = /^sidelight([0-9a-f]{32})$/;
+const FIRST_INSTANT = Date.UTC(1000, 0, 1);
 const LAST_INSTANT = Date.UTC(9999, 11, 31);
 
 /** Names our event for a booking. Google allows only a-v and digits. */
@@ -45,7 +46,7 @@ export const problemWith = (id, name, reason) => ({
 });
 
 export const checkTimes = ({ start, end }) => {
-  if (!(start <= end && end <= LAST_INSTANT)) {
+  if (!(FIRST_INSTANT <= start && start <= end && end <= LAST_INSTANT)) {
     throw new Error('its start and end do not make a period.');
   }
 };

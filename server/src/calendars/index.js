@@ -1,1 +1,28 @@
-export default () => ({});
+import { createProviderCache } from './accounts.js';
+import { addConnectionRoutes } from './connectionRoutes.js';
+import { addLinkRoutes } from './linkRoutes.js';
+import { addStatusRoutes } from './statusRoutes.js';
+import { createEngine } from './sync/engine.js';
+import { IS_UNLEASED } from './sync/leases.js';
+import { followRoom, queuePush } from './sync/listeners.js';
+
+export default platform => {
+  const context = { ...platform, providerFor: createProviderCache(platform) };
+  const engine = createEngine(context);
+  return {
+    routes(app) {
+      addConnectionRoutes(app, context);
+      addLinkRoutes(app, context);
+      addStatusRoutes(app, { ...context, engine });
+    },
+    listeners: [queuePush, followRoom(context.clock)],
+    tasks: { calendarPush: engine.wake },
+    sweeps: [
+      {
+        due: { table: 'calendar_rooms', column: 'due_at', where: IS_UNLEASED },
+        run: engine.wake,
+      },
+    ],
+    stop: engine.stop,
+  };
+};

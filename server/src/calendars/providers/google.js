@@ -92,7 +92,7 @@ export const google = (account, { fetch, endpoints }) => {
     calendar(`${events(room)}/${encodeURIComponent(event.id)}`, {
       method,
       json,
-      etag: event.raw.etag,
+      etag: event.raw?.etag,
       signal: room.signal,
     });
 
@@ -126,18 +126,24 @@ export const google = (account, { fetch, endpoints }) => {
 
     async create(room, event) {
       const id = markFor(event.bookingId);
-      await calendar(events(room), {
+      const json = {
+        id,
+        status: 'confirmed',
+        summary: event.title,
+        start: { dateTime: toIso(event.start) },
+        end: { dateTime: toIso(event.end) },
+        visibility: event.isPrivate ? 'private' : 'default',
+        ...(event.joinUrl && { location: event.joinUrl }),
+      };
+      const created = await calendar(events(room), {
         method: 'POST',
         signal: room.signal,
-        json: {
-          id,
-          summary: event.title,
-          start: { dateTime: toIso(event.start) },
-          end: { dateTime: toIso(event.end) },
-          visibility: event.isPrivate ? 'private' : 'default',
-          ...(event.joinUrl && { location: event.joinUrl }),
-        },
+        json,
       }).catch(tolerate(409));
+      // An id stays taken after its event is deleted; a patch brings it back.
+      if (!created) {
+        await onEvent(room, { id }, 'PATCH', json);
+      }
       return id;
     },
 

@@ -37,6 +37,7 @@ export const createJsonApi = ({ fetch, tokenUrl, grant, headers }) => {
         // The status is dropped so that it is not taken for the event's.
         throw new CalendarError(`Signing in failed. ${error.message}`, {
           retryAfterMs: error.retryAfterMs,
+          cause: error,
         });
       });
     }

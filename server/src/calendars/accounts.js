@@ -1,0 +1,54 @@
+import { CALENDAR_ACCOUNTS } from '@sidelight/rules';
+import { LRUCache } from 'lru-cache';
+import { invalid } from '../platform/problems.js';
+import { createProvider } from './providers/index.js';
+
+const PURPOSE = 'calendar';
+
+const checkFields = ({ provider, ...given }) => {
+  const names = Object.keys(CALENDAR_ACCOUNTS[provider].fields);
+  if (String(Object.keys(given).sort()) !== String(names.toSorted())) {
+    throw invalid(`A ${provider} account has exactly ${names.join(', ')}.`);
+  }
+};
+
+/** The row for an account as it was sent, with its secret sealed. */
+export const toConnection = ({ secrets, outbound }, tenantId, account) => {
+  checkFields(account);
+  const { secret: secretField } = CALENDAR_ACCOUNTS[account.provider];
+  const { provider, [secretField]: secret, ...settings } = account;
+  if (settings.url) {
+    try {
+      outbound.checkUrl(settings.url);
+    } catch (error) {
+      throw invalid(error.message);
+    }
+  }
+  return {
+    tenantId,
+    provider,
+    name:
+      settings.directoryId ?? settings.userEmail ?? new URL(settings.url).host,
+    settings,
+    sealedSecret: secrets.seal(tenantId, PURPOSE, secret),
+  };
+};
+
+/** Keeps each connection's provider, and so its token, until it is saved anew. */
+export const createProviderCache = context => {
+  const providers = new LRUCache({
+    max: 5000,
+    memoMethod(_key, _stale, { context: connection }) {
+      const { tenantId, provider, settings, sealedSecret } = connection;
+      const secret = context.secrets.open(tenantId, PURPOSE, sealedSecret);
+      return createProvider(
+        { provider, ...settings, [CALENDAR_ACCOUNTS[provider].secret]: secret },
+        context,
+      );
+    },
+  });
+  return connection =>
+    providers.memo(connection.tenantId + connection.sealedSecret, {
+      context: connection,
+    });
+};
