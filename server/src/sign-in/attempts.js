@@ -1,3 +1,4 @@
+import rateLimit from '@fastify/rate-limit';
 import { MINUTE } from '@sidelight/rules';
 import { cookieOptions } from '../platform/credentials.js';
 import { randomToken, sha256 } from '../platform/secrets.js';
@@ -13,8 +14,10 @@ const LIFETIME = 15 * MINUTE;
 const CHECKS = 'sign-in checks';
 const BROWSER_COOKIE = 'sidelight_sign_in';
 
-const connect = (context, { tenant, db }, settings) => ({
+const connect = (context, { tenant, db, ip }, settings) => ({
   outbound: context.outbound,
+  offThread: (...task) =>
+    context.xmlThread.run(rateLimit.normalizeIP(ip ?? ''), ...task),
   serverUrl: tenantUrl(context.settings, tenant.slug),
   provider: settings.provider,
   adminClaim: settings.adminClaim,
@@ -41,9 +44,10 @@ export const beginAttempt = async (context, reply, settings, fields) => {
   const { request } = reply;
   const startedAt = new Date();
   const state = randomToken();
-  const current = await refreshProvider(context, request.db, settings);
+  const connection = connect(context, request, settings);
+  const provider = await refreshProvider(request.db, settings, connection);
   const { url, checks } = await protocols[settings.protocol].begin(
-    connect(context, request, current),
+    { ...connection, provider },
     { state, fresh: needsFreshSignIn(fields.client, settings) },
   );
   const attempt = {

@@ -139,3 +139,15 @@ test('a tenant without sign-on says so', async () => {
     '?error=sign_in_not_configured',
   );
 });
+
+test('an admin in a thousand groups signs in over SAML', async () => {
+  const tenant = await world.addTenant('saml');
+  const groups = Array.from({ length: 1000 }, (_, index) => `team-${index}`);
+  world.identity.setFaults({
+    saml: {
+      signs: ['assertion'],
+      attributes: [['groups', [...groups, ...admin.groups]]],
+    },
+  });
+  expect((await tenant.signInPage()).end.search).toBe('');
+});

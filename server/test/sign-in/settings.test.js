@@ -257,3 +257,12 @@ test('the descriptor tells tablets when only the phone will do', async () => {
   await tenant.configure({ ...tenant.settingsFor('saml'), phoneOnly: false });
   expect((await tenant.anonymous.ok.get('/tenant')).browserSignIn).toBe(false);
 });
+
+test('metadata may come inside a list of entities, as older Keycloak sends it', async () => {
+  const tenant = await world.addTenant();
+  const { issuer } = await tenant.configure({
+    protocol: 'saml',
+    metadataXml: `<EntitiesDescriptor xmlns="urn:oasis:names:tc:SAML:2.0:metadata">${world.identity.samlMetadata()}</EntitiesDescriptor>`,
+  });
+  expect(issuer).toBe(`${world.identity.url}/saml/metadata`);
+});

@@ -2,14 +2,15 @@ import * as oidc from './oidc.js';
 import * as saml from './saml.js';
 
 /**
- * Each protocol has:
- * - `inspect(outbound, input)`: checks an admin's entries against the provider and returns what to store
- * - `begin(connection, { state, fresh })`: `{ url, checks }`, where to send the browser and what to expect back
- * - `refresh(outbound, provider)`, if what is stored can go out of date
- * - `finish(connection, answer, checks)`: the verified identity
+ * Each protocol has these, which fail with a Refusal:
  *
- * A connection is `{ outbound, serverUrl, provider, adminClaim, clientSecret, signingKey() }`.
- * An identity is `{ issuer, subject, name, email, emailVerified, authenticatedAt, claims, withheldClaims }`.
- * Each fails with a Refusal.
+ * inspect(outbound, input)             checks an admin's entries; gives `provider`
+ * refresh(connection)                  optional: `provider` as it is now
+ * begin(connection, { state, fresh })  gives { url, checks }
+ * finish(connection, answer, checks)   gives the verified identity
+ *
+ * A connection is { outbound, offThread, serverUrl, provider, adminClaim,
+ * clientSecret, signingKey() }. An identity is { issuer, subject, name, email,
+ * emailVerified, authenticatedAt, claims, withheldClaims }.
  */
 export const protocols = { oidc, saml };

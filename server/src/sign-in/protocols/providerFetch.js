@@ -1,13 +1,13 @@
 import { OutboundError } from '../../platform/outbound.js';
 import { unavailable } from '../refusal.js';
 
-const TIMEOUT_MS = 8000;
+const LIMITS = { timeoutMs: 8000, maxBytes: 256 * 1024 };
 
 /** A fetch that turns a provider that is down into a refusal saying so. */
 export const providerFetch = outbound => async (url, init) => {
   let response;
   try {
-    response = await outbound.fetch(url, { ...init, timeoutMs: TIMEOUT_MS });
+    response = await outbound.fetch(url, { ...init, ...LIMITS });
   } catch (error) {
     throw error instanceof OutboundError ? unavailable(error.message) : error;
   }

@@ -116,7 +116,7 @@ const checkEnvelope = (xml, acsUrl) => {
   }
 };
 
-export const finish = async (connection, { SAMLResponse }, { requestId }) => {
+export const verifyResponse = async (connection, SAMLResponse, requestId) => {
   const { acsUrl } = ourAddresses(connection.serverUrl);
   checkEnvelope(Buffer.from(SAMLResponse, 'base64').toString(), acsUrl);
   const assertion = await serviceProvider(connection, requestId)
@@ -125,3 +125,11 @@ export const finish = async (connection, { SAMLResponse }, { requestId }) => {
     .catch(refuseSaml);
   return readAssertion(assertion, { acsUrl, requestId });
 };
+
+export const finish = ({ offThread, serverUrl, provider }, answer, checks) =>
+  offThread(
+    'verifyResponse',
+    { serverUrl, provider },
+    answer.SAMLResponse,
+    checks.requestId,
+  );

@@ -22,7 +22,7 @@ const readCertificate = ({ textContent }) => {
 
 export const parseMetadata = xml => {
   const providers = select(
-    '//md:EntityDescriptor[@entityID!=""]/md:IDPSSODescriptor',
+    '(. | md:EntitiesDescriptor)/md:EntityDescriptor[@entityID!=""]/md:IDPSSODescriptor',
     parseXml(xml, 'The metadata'),
   );
   if (providers.length !== 1) {
@@ -39,7 +39,7 @@ export const parseMetadata = xml => {
     );
   }
   const certificates = select(
-    'md:KeyDescriptor[not(@use) or @use="signing"]//ds:X509Certificate',
+    'md:KeyDescriptor[not(@use) or @use="signing"]/ds:KeyInfo/ds:X509Data/ds:X509Certificate',
     provider,
   );
   if (certificates.length === 0 || certificates.length > MAX_CERTIFICATES) {
@@ -54,12 +54,12 @@ export const parseMetadata = xml => {
   };
 };
 
-const fetchMetadata = async (outbound, metadataUrl) => {
+const fetchMetadata = async (outbound, metadataUrl, parse) => {
   const response = await providerFetch(outbound)(metadataUrl);
   if (!response.ok) {
     throw unavailable(`The metadata address answered ${response.status}.`);
   }
-  return { ...parseMetadata(await response.text()), metadataUrl };
+  return { ...(await parse(await response.text())), metadataUrl };
 };
 
 const knock = (outbound, { signInUrl }) =>
@@ -67,7 +67,7 @@ const knock = (outbound, { signInUrl }) =>
 
 export const inspect = async (outbound, { metadataUrl, metadataXml }) => {
   const provider = metadataUrl
-    ? await fetchMetadata(outbound, metadataUrl)
+    ? await fetchMetadata(outbound, metadataUrl, parseMetadata)
     : { ...parseMetadata(metadataXml), metadataXml };
   // A provider that only browsers can reach must not look as if it were down.
   const answersServer = await knock(outbound, provider).then(
@@ -81,10 +81,11 @@ export const inspect = async (outbound, { metadataUrl, metadataXml }) => {
  * The provider as it is now, with any certificate it has rolled over to. Unreadable
  * metadata leaves the last good copy in force, unless the sign-in page is down too.
  */
-export const refresh = async (outbound, provider) => {
+export const refresh = async ({ outbound, offThread, provider }) => {
+  const parse = xml => offThread('parseMetadata', xml);
   const latest =
     provider.metadataUrl &&
-    (await fetchMetadata(outbound, provider.metadataUrl).catch(
+    (await fetchMetadata(outbound, provider.metadataUrl, parse).catch(
       onRefusal(() => null),
     ));
   if (latest?.issuer === provider.issuer) {

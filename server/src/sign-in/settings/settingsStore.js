@@ -85,19 +85,18 @@ export const goLive = async (tx, by, settings) => {
   await audit(tx, by, 'signOn.changed', issuer, detail);
 };
 
-export const refreshProvider = async ({ outbound }, db, settings) => {
+/** The provider as it is now, stored for whichever process takes the answer. */
+export const refreshProvider = async (db, settings, connection) => {
   const { refresh } = protocols[settings.protocol];
-  const provider =
-    (await refresh?.(outbound, settings.provider)) ?? settings.provider;
+  const provider = (await refresh?.(connection)) ?? settings.provider;
   if (!isDeepStrictEqual(provider, settings.provider)) {
     await db.transact(
       tx => tx`
-        update sign_on_settings set provider = ${tx.json(
-          provider,
-        )} where id = ${settings.id}`,
+        update sign_on_settings set provider = ${tx.json(provider)}
+        where id = ${settings.id}`,
     );
   }
-  return { ...settings, provider };
+  return provider;
 };
 
 /** The expiry to warn about, if any. One that has passed matters only with no successor. */

@@ -14,7 +14,8 @@ const SWITCH_ON = {
     email: '“email”',
   },
   saml: {
-    fresh: 'Make the provider honour “ForceAuthn”, and check both clocks.',
+    fresh:
+      'Make the provider honour “ForceAuthn” and include an “AuthnStatement”, and check both clocks.',
     name: '“displayName”',
     email: '“email”',
   },
