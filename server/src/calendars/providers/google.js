@@ -41,8 +41,8 @@ const toEvent = (item, room) => {
 };
 
 const readKey = pem =>
-  // A key copied out of the JSON file has its line breaks written as \n.
-  importPKCS8(pem.replaceAll('\\n', '\n').trim(), 'RS256').catch(cause => {
+  // A key copied out of the JSON file brings its quotes, and \n for line breaks.
+  importPKCS8(pem.replace(/\\n|[",]/g, '').trim(), 'RS256').catch(cause => {
     throw new CalendarError(
       "The private key is not the one in a service account's key file.",
       { cause },
