@@ -41,6 +41,10 @@ export default ({ settings, asTenant, identify, listen, log }) => {
     rootRoutes: app =>
       app.register(websocket, {
         options: { maxPayload: MAX_MESSAGE_BYTES, closeTimeout: 2000 },
+        errorHandler({ code }, socket, request) {
+          request.log.info({ code }, 'socket refused');
+          socket.terminate();
+        },
       }),
 
     routes(app) {

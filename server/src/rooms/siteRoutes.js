@@ -20,7 +20,7 @@ const inUse = detail => new Problem(409, 'in_use', detail);
 
 export const addSiteRoutes = app => {
   app.get('/sites', {
-    config: { access: [...READERS, 'employee'] },
+    config: { access: READERS },
     schema: {
       tags,
       summary: 'List sites by name',
