@@ -26,7 +26,6 @@ body {
   position: absolute;
   top: 50%;
   left: 50%;
-  translate: -50% -50%;
   padding: 28px;
   border-radius: 44px;
   background: #111827;

@@ -13,11 +13,12 @@ const restart = () =>
 const fitTablet = () => {
   [frame.width, frame.height] = find('#size').value.split('×');
   const [wall, tablet] = [find('#wall'), find('#tablet')];
-  tablet.style.scale = Math.min(
+  const scale = Math.min(
     1,
     wall.clientWidth / tablet.offsetWidth,
     wall.clientHeight / tablet.offsetHeight,
   );
+  tablet.style.transform = `translate(-50%, -50%) scale(${scale})`;
 };
 
 const followClock = async () => {
@@ -87,8 +88,9 @@ for (const button of document.querySelectorAll('[data-minutes]')) {
 }
 find('#voice').onsubmit = async event => {
   event.preventDefault();
-  await axios.post('/dev/speech', { phrase: find('#phrase').value });
-  say('Phrase set. Hold the microphone button on the tablet.');
+  const phrase = find('#phrase').value;
+  await axios.post('/dev/speech', { phrase });
+  say(phrase ? 'Phrase set. Now hold the microphone.' : 'Phrase cleared.');
 };
 
 fitTablet();

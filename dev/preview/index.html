@@ -41,9 +41,9 @@
       <section>
         <h2>Voice</h2>
         <form id="voice">
-          <label for="phrase">What the speech stand-in hears</label>
+          <label for="phrase">A phrase to hear in place of your voice</label>
           <div class="row">
-            <input id="phrase" value="book for 30 minutes" />
+            <input id="phrase" placeholder="book for 30 minutes" />
             <button>Set</button>
           </div>
         </form>

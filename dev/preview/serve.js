@@ -60,6 +60,8 @@ const serveSource = async scope => {
   const reloads = createHttpServer().listen(0, '127.0.0.1');
   await once(reloads, 'listening');
   const { vite, config } = await loadVite();
+  // Any earlier Vite build in this process has set it to production.
+  process.env.NODE_ENV = 'development';
   const bundler = await vite.createServer({
     ...config,
     appType: 'mpa',
