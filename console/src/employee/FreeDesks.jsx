@@ -50,6 +50,7 @@ const FreeDesks = ({ siteId, date, ...inputProps }) => {
     <>
       <Group>
         <SearchField
+          size="md"
           label={t('booking.search')}
           onSearch={text => {
             setSearch(text);
