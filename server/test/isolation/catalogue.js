@@ -41,18 +41,3 @@ export const findFaults = sql => sql`
 
 export const tenantTables = async sql =>
   (await tables(sql)).filter(row => row.tenantColumn).map(row => row.name);
-
-/** Every row of a tenant by table, read as the owner. */
-export const snapshot = async (sql, tenantId) => {
-  const names = ['tenants', ...(await tenantTables(sql))];
-  const results = await sql.batch(
-    names.map(
-      name => sql`
-        select t::text from ${sql(name)} t
-        where ${sql(name === 'tenants' ? 'id' : 'tenant_id')} = ${tenantId}`,
-    ),
-  );
-  return Object.fromEntries(
-    names.map((name, at) => [name, results[at].map(({ t }) => t).sort()]),
-  );
-};

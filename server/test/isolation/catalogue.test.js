@@ -11,6 +11,9 @@ const EXEMPT = {
   secret_key_check: 'Likewise.',
   'kiosks.former_room_ids': 'Copied from room_id, which has a reference.',
   'webhook_deliveries.event_id': 'Events are not stored.',
+  'desk_bookings.user_id': 'A hash of the tenant and the person.',
+  'desk_bookings.qr_nonce': 'A random value that names no row.',
+  'calendar_rooms.lease': 'A random value that names no row.',
 };
 
 describe.each(ACCOUNTS)('as %s', (_, account) => {
