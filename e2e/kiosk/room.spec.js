@@ -20,8 +20,10 @@ const bookingsOf = async (tenant, room) =>
 
 test('check 3: with 40 minutes free only 15 and 30 are offered, and booking 30 turns the banner Busy', async ({
   page,
+  stack,
   tenant,
 }) => {
+  stack.clock.freeze(at('10:20'));
   const room = await tenant.addRoom(HARBOUR);
   await tenant.book(room, at('11:00'), at('12:00'));
   await open(page, tenant, room);

@@ -33,6 +33,7 @@ const Dialog = ({ title, message, actions = [], onClose, children }) => {
           ]}
         >
           <ScrollView
+            persistentScrollbar
             tabIndex={0}
             style={styles.body}
             contentContainerStyle={{ gap: px(spacing.lg) }}
@@ -45,11 +46,13 @@ const Dialog = ({ title, message, actions = [], onClose, children }) => {
             )}
             {children}
           </ScrollView>
-          <View style={styles.actions}>
-            {actions.map(action => (
-              <Button key={action.label} {...action} style={styles.action} />
-            ))}
-          </View>
+          {actions.length > 0 && (
+            <View style={styles.actions}>
+              {actions.map(action => (
+                <Button key={action.label} {...action} style={styles.action} />
+              ))}
+            </View>
+          )}
         </View>
       </View>
     </Modal>

@@ -31,7 +31,7 @@ const Screen = ({
   const gap = px(spacing.xl);
   const content = [
     gutter,
-    { gap, paddingBottom: footer ? gap : edge },
+    { gap, paddingBottom: footer ? gap / 2 : edge },
     contentStyle,
   ];
 
@@ -70,6 +70,7 @@ const Screen = ({
         </View>
         {scroll ? (
           <ScrollView
+            persistentScrollbar
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.grow, content]}
           >
@@ -79,7 +80,9 @@ const Screen = ({
           <View style={[styles.fill, content]}>{children}</View>
         )}
         {footer && (
-          <View style={[gutter, { paddingBottom: edge }]}>{footer}</View>
+          <View style={[gutter, { paddingTop: gap / 2, paddingBottom: edge }]}>
+            {footer}
+          </View>
         )}
       </KeyboardAvoidingView>
     </SafeAreaView>

@@ -46,6 +46,9 @@ export const dayEntries = (bookings, day, now) => {
     );
 };
 
+export const isAhead = ({ phase }) =>
+  phase === 'running' || phase === 'upcoming';
+
 /** Every hour from midnight to midnight: 24 to 26 marks, as the clocks change. */
 export const hourMarks = day =>
   Array.from(

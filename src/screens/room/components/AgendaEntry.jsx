@@ -46,7 +46,7 @@ const AgendaEntry = ({ booking, phase, clashes, lines, labelTop, onOpen }) => {
         </AppText>
         {lines > 1 && (
           <AppText variant="small" color={colors.secondary} numberOfLines={1}>
-            {dotted(!isListed && times, note)}
+            {dotted(!isListed && phase !== 'released' && times, note)}
           </AppText>
         )}
       </View>

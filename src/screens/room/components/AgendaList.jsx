@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useOnReturnHome } from '../../../hooks/useOnReturnHome';
 import { spacing } from '../../../theme';
+import { isAhead } from '../dayLayout';
 import AgendaEntry from './AgendaEntry';
 import AgendaNote from './AgendaNote';
 
@@ -11,9 +12,7 @@ const AgendaList = ({ entries, onOpen }) => {
   const { t } = useTranslation('room');
   const list = useRef(null);
   useOnReturnHome(() => list.current?.scrollTo({ y: 0, animated: false }));
-  const ahead = entries.filter(
-    ({ phase }) => phase === 'running' || phase === 'upcoming',
-  );
+  const ahead = entries.filter(isAhead);
 
   if (ahead.length === 0) {
     return (

@@ -9,7 +9,7 @@ import Suggestion from './Suggestion';
 
 /** The foot of the banner: what the person at the door most likely came to do. */
 const BannerActions = ({ status }) => {
-  const { largeText } = useTheme();
+  const { largeText, compact } = useTheme();
   const { book, checkIn } = useRoomActions(status);
   const { slot, current, next, awaitingCheckIn } = status;
 
@@ -28,7 +28,9 @@ const BannerActions = ({ status }) => {
 
   const meeting = current ?? next;
   const following = awaitingCheckIn.find(booking => booking !== meeting);
-  const hasRoomToSuggest = !largeText || awaitingCheckIn.length === 0;
+  const hasRoomToSuggest = largeText
+    ? awaitingCheckIn.length === 0
+    : !(compact && following);
 
   return (
     meeting && (

@@ -9,6 +9,7 @@ import SyncBadge from './SyncBadge';
 const BannerHeader = ({ room, time, color }) => {
   const format = useFormat();
   const { largeText } = useTheme();
+  const lines = largeText ? 1 : 2;
 
   return (
     <View style={styles.header}>
@@ -17,17 +18,13 @@ const BannerHeader = ({ room, time, color }) => {
         <AppText
           role="heading"
           variant="title"
-          size={room.name.length > 16 ? 28 : 36}
+          size={room.name.length > 16 ? 24 : 36}
           color={color}
-          numberOfLines={1}
+          numberOfLines={lines}
         >
           {room.name}
         </AppText>
-        <AppText
-          variant="label"
-          color={color}
-          numberOfLines={largeText ? 1 : 2}
-        >
+        <AppText variant="label" color={color} numberOfLines={lines}>
           {format.roomFacts(room)}
         </AppText>
       </View>

@@ -49,7 +49,7 @@ const progressOf = (t, format, booking, status) => {
 const MeetingProgress = ({ booking, status }) => {
   const { t } = useTranslation('room');
   const format = useFormat();
-  const { px, largeText } = useTheme();
+  const { px, largeText, compact } = useTheme();
   const { times } = useMeetingWords(booking);
   const {
     done,
@@ -60,7 +60,7 @@ const MeetingProgress = ({ booking, status }) => {
 
   return (
     <Card
-      padding={largeText ? 28 : 40}
+      padding={largeText || compact ? 28 : 40}
       style={[styles.card, { gap: px(largeText ? 12 : 20) }]}
     >
       <View style={styles.top}>

@@ -14,22 +14,28 @@ const StatusWord = ({ word, color }) => {
   const [box, setBox] = useState({ width: px(720), height: Infinity });
   const wanted = Math.min(font(size), box.width / (word.length * LETTER_WIDTH));
 
+  const measure = ({ nativeEvent: { layout } }) => {
+    // A covered screen measures as empty.
+    if (layout.width > 0) {
+      const isSqueezed = layout.height < wanted * leading - 1;
+      setBox({
+        width: layout.width,
+        height: isSqueezed ? layout.height : Infinity,
+      });
+    }
+  };
+
   return (
     <View
       aria-live="polite"
       style={[styles.box, { height: wanted * leading }]}
-      // A covered screen measures as empty.
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.width > 0 && setBox(layout)
-      }
+      onLayout={measure}
     >
       <AppText
         role="heading"
         variant="status"
         color={color}
-        fontSize={Math.floor(
-          Math.min(wanted, Math.max(box.height / leading, px(40))),
-        )}
+        fontSize={Math.floor(Math.min(wanted, box.height / leading))}
       >
         {word}
       </AppText>
@@ -38,7 +44,12 @@ const StatusWord = ({ word, color }) => {
 };
 
 const styles = StyleSheet.create({
-  box: { flexShrink: 1, justifyContent: 'flex-end' },
+  box: {
+    flexShrink: 1,
+    justifyContent: 'flex-end',
+    minHeight: 48,
+    overflow: 'hidden',
+  },
 });
 
 export default StatusWord;

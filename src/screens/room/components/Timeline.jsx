@@ -5,7 +5,7 @@ import { AppText } from '../../../components/common';
 import { useFollowingScroll } from '../../../hooks/useFollowingScroll';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors, radii, spacing, useTheme } from '../../../theme';
-import { hourHeightFor, hourMarks, inLanes } from '../dayLayout';
+import { hourHeightFor, hourMarks, inLanes, isAhead } from '../dayLayout';
 import HourGrid from './HourGrid';
 import TimelineBlock from './TimelineBlock';
 
@@ -103,6 +103,24 @@ const Timeline = ({ entries, day, now, onOpen }) => {
             <View style={styles.nowLine} />
           </View>
         </View>
+        {!entries.some(isAhead) && (
+          <AppText
+            center
+            variant="label"
+            color={colors.secondary}
+            style={[
+              styles.empty,
+              {
+                left: gutter,
+                top:
+                  Math.min(viewTop + hourHeight * 2.5, yOf(day.end)) +
+                  spacing.xs,
+              },
+            ]}
+          >
+            {t('agenda.empty')}
+          </AppText>
+        )}
         <View style={[styles.lanes, { marginLeft: gutter }]}>
           {blocks.map(renderBlock)}
         </View>
@@ -121,6 +139,7 @@ const styles = StyleSheet.create({
     left: 0,
     pointerEvents: 'box-only',
   },
+  empty: { position: 'absolute', right: 0 },
   lanes: { flex: 1, pointerEvents: 'box-none' },
   now: {
     position: 'absolute',
