@@ -1,6 +1,5 @@
 import { randomToken, sha256 } from '../../server/src/platform/secrets.js';
-import { setSignOn } from '../../server/src/sign-in/operator.js';
-import { signInAt } from '../support/signIn.js';
+import { connectProvider, signInAt } from '../support/signIn.js';
 import { expect, expectAccessible, test } from '../support/test.js';
 
 test.use({ viewport: { width: 375, height: 700 } });
@@ -10,11 +9,7 @@ test('a phone names the tablet, insists on presence and the code, and can refuse
   stack,
   tenant,
 }) => {
-  await setSignOn(
-    stack.context,
-    tenant,
-    stack.identity.oidcSettings(tenant.serverUrl),
-  );
+  await connectProvider(stack, tenant);
   const kiosk = await tenant.pair(await tenant.addRoom({ name: 'Atrium' }));
   const codeVerifier = randomToken();
   const ask = tablet =>

@@ -1,10 +1,7 @@
 import { startIdentity } from '../../dev/identity/index.js';
 import { ADMIN_GROUP, logins } from '../../dev/identity/logins.js';
-import {
-  createSetupLink,
-  setSignOn,
-} from '../../server/src/sign-in/operator.js';
-import { logIn, signInAt } from '../support/signIn.js';
+import { createSetupLink } from '../../server/src/sign-in/operator.js';
+import { connectProvider, logIn, signInAt } from '../support/signIn.js';
 import { expect, expectAccessible, test } from '../support/test.js';
 
 const goLive = page => page.getByRole('button', { name: 'Go live' });
@@ -66,11 +63,7 @@ test('an admin moves to SAML after a test, and is warned of its certificate', as
   const next = await startIdentity();
   try {
     await next.rotateKeys({ days: 20 });
-    await setSignOn(
-      stack.context,
-      tenant,
-      stack.identity.oidcSettings(tenant.serverUrl),
-    );
+    await connectProvider(stack, tenant);
     const colleague = await tenant.as('consoleAdmin');
     await signInAt(page, `${tenant.serverUrl}/console/sign-on`);
 

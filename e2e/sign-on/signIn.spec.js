@@ -1,6 +1,6 @@
 import { logins } from '../../dev/identity/logins.js';
 import { setSignOn } from '../../server/src/sign-in/operator.js';
-import { logIn, signInAt } from '../support/signIn.js';
+import { connectProvider, logIn, signInAt } from '../support/signIn.js';
 import { expect, expectAccessible, test } from '../support/test.js';
 
 const signInButton = page =>
@@ -59,11 +59,7 @@ test('with the provider down, the console says so', async ({
   stack,
   tenant,
 }) => {
-  await setSignOn(
-    stack.context,
-    tenant,
-    stack.identity.oidcSettings(tenant.serverUrl),
-  );
+  await connectProvider(stack, tenant);
   stack.identity.setDown(true);
   await page.goto(`${tenant.serverUrl}/console`);
   await signInButton(page).click();
@@ -84,11 +80,7 @@ test('an answer that nobody asked for ends on a plain message', async ({
 });
 
 test('an admin revokes a tablet’s session', async ({ page, stack, tenant }) => {
-  await setSignOn(
-    stack.context,
-    tenant,
-    stack.identity.oidcSettings(tenant.serverUrl),
-  );
+  await connectProvider(stack, tenant);
   const tablet = await tenant.as('tabletAdmin', {
     name: 'Facilities team',
     expiresAt: new Date(Date.now() + 600_000),

@@ -58,13 +58,15 @@ export const replaceSettings = async (tx, testerId, settings) => {
   return stored;
 };
 
-export const describeSettings = ({ provider, ...settings }) => ({
+export const describeSettings = ({
+  provider: { signInUrl, answersServer, certificates, ...entered },
+  ...settings
+}) => ({
   protocol: settings.protocol,
-  issuer: provider.issuer,
-  clientId: provider.clientId,
-  metadataUrl: provider.metadataUrl,
-  metadataXml: provider.metadataXml,
-  certificates: provider.certificates?.map(({ pem, ...shown }) => shown),
+  ...entered,
+  ...(certificates && {
+    certificates: certificates.map(({ pem, ...shown }) => shown),
+  }),
   adminClaim: settings.adminClaim,
   adminValues: settings.adminValues,
   adminEmails: settings.adminEmails,
