@@ -11,6 +11,7 @@ export const createConditions = () => {
     latencyMs: 0,
     pageSize: Infinity,
     emptyPages: false,
+    onRequest: () => {},
 
     /**
      * Spoils the next requests. `on` is 'read' or 'write' (default both), and
@@ -51,6 +52,7 @@ export const applyConditions = (api, { store, conditions }, refuse) => {
   api.decorateRequest('room').decorateRequest('fault');
   api.addHook('preHandler', async (request, reply) => {
     const { resourceId } = request.params;
+    conditions.onRequest(request.method, resourceId);
     const fault = conditions.faultFor(request.method, resourceId);
     Object.assign(request, { fault, room: store.rooms.get(resourceId) });
     if (conditions.latencyMs) {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE } from '@sidelight/rules';
 import { formatInTimeZone } from 'date-fns-tz';
 import { createConditions } from '../../dev/calendar/conditions.js';
+import { createCaldavThreads } from '../../server/src/calendars/providers/caldavThreads.js';
 import { createProvider } from '../../server/src/calendars/providers/index.js';
 import { createOutbound } from '../../server/src/platform/outbound.js';
 import { providerContract } from '../../server/test/calendars/support/providerContract.js';
@@ -17,11 +18,15 @@ test.describe.configure({ mode: 'default' });
 
 let radicale;
 let outbound;
+let threads;
 test.beforeAll(async () => {
   outbound = createOutbound({ allow: ['127.0.0.1/32'] });
+  threads = createCaldavThreads();
   radicale = await startRadicale();
 });
-test.afterAll(() => Promise.all([outbound.close(), radicale.close()]));
+test.afterAll(() =>
+  Promise.all([outbound.close(), threads.close(), radicale.close()]),
+);
 
 const STATES = {
   free: 'TRANSP:TRANSPARENT',
@@ -63,7 +68,10 @@ providerContract({ test, expect }, async () => {
   const { url, put } = await radicale.addCalendar();
   const conditions = createConditions();
   const connect = account =>
-    createProvider(account, { outbound: { fetch: through(conditions) } });
+    createProvider(account, {
+      outbound: { fetch: through(conditions) },
+      onThread: threads.forTenant('one'),
+    });
   return {
     provider: connect(radicale.account),
     stranger: connect({ ...radicale.account, password: 'wrong' }),

@@ -35,7 +35,7 @@ export const toConnection = ({ secrets, outbound }, tenantId, account) => {
 };
 
 /** Keeps each connection's provider, and so its token, until it is saved anew. */
-export const createProviderCache = context => {
+export const createProviderCache = (context, threads) => {
   const providers = new LRUCache({
     max: 5000,
     memoMethod(_key, _stale, { context: connection }) {
@@ -43,7 +43,7 @@ export const createProviderCache = context => {
       const secret = context.secrets.open(tenantId, PURPOSE, sealedSecret);
       return createProvider(
         { provider, ...settings, [CALENDAR_ACCOUNTS[provider].secret]: secret },
-        context,
+        { ...context, onThread: threads.forTenant(tenantId) },
       );
     },
   });

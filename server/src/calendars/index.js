@@ -1,13 +1,16 @@
 import { createProviderCache } from './accounts.js';
 import { addConnectionRoutes } from './connectionRoutes.js';
 import { addLinkRoutes } from './linkRoutes.js';
+import { createCaldavThreads } from './providers/caldavThreads.js';
 import { addStatusRoutes } from './statusRoutes.js';
 import { createEngine } from './sync/engine.js';
 import { IS_UNLEASED } from './sync/leases.js';
 import { followRoom, queuePush } from './sync/listeners.js';
 
 export default platform => {
-  const context = { ...platform, providerFor: createProviderCache(platform) };
+  const threads = createCaldavThreads();
+  const providerFor = createProviderCache(platform, threads);
+  const context = { ...platform, providerFor };
   const engine = createEngine(context);
   return {
     routes(app) {
@@ -23,6 +26,6 @@ export default platform => {
         run: engine.wake,
       },
     ],
-    stop: engine.stop,
+    stop: () => engine.stop().then(threads.close),
   };
 };

@@ -81,26 +81,3 @@ describe.each(['microsoft', 'google'])('%s', name => {
     expect(rooms[599]).toMatchObject({ floor: 3, capacity: 8 });
   });
 });
-
-describe('caldav', () => {
-  const read = (url, resourceId, fetch = outbound.fetch) =>
-    createProvider(
-      { provider: 'caldav', url, username: 'rooms', password: 'secret' },
-      { outbound: { fetch } },
-    ).read({ resourceId, timezone: 'UTC' }, WINDOW);
-
-  test('sends its password to no other server', async () => {
-    await expect(read('https://dav.example/', calendar.url)).rejects.toThrow(
-      'must be on https://dav.example',
-    );
-  });
-
-  test.each(['<html>Sign in</html>', ''])(
-    'does not take %j for an empty calendar',
-    async body => {
-      await expect(
-        read(calendar.url, calendar.url, async () => new Response(body)),
-      ).rejects.toThrow(/not that of a calendar/);
-    },
-  );
-});

@@ -1,114 +1,93 @@
-import { setImmediate as breathe } from 'node:timers/promises';
 import { DAY, toIso } from '@sidelight/rules';
-import {
-  fetchCalendarObjects,
-  fetchHomeUrl,
-  fetchPrincipalUrl,
-  propfind,
-} from 'tsdav';
+import { fetchHomeUrl, fetchPrincipalUrl, propfind } from 'tsdav';
 import { CalendarError } from '../CalendarError.js';
-import { checkCount, markFor, problemWith } from '../events.js';
-import { readCalendar } from '../ical/readCalendar.js';
-import { createBudget } from '../ical/rule.js';
-import { newCalendar, withEnd, withRoomFreed } from '../ical/writeCalendar.js';
+import { markFor } from '../events.js';
+import { newCalendar } from '../ical/writeCalendar.js';
 import { notUnderstood, tolerate } from './http.js';
 
-const fileName = url => new URL(url).pathname.split('/').at(-1);
+const MAX_LISTING_BYTES = 1024 * 1024;
 
-const explain = error => {
-  throw notUnderstood(error);
-};
+const stamp = instant => toIso(instant).replace(/[-:]|\.\d+/g, '');
 
-/** A room's calendar lives under its mail address, or the name in it. */
-const isRoomAt = url => {
-  const path = url.toLowerCase().replaceAll('%40', '@').split('/').slice(3);
-  return address =>
-    [address, address.split('@')[0]].some(name => name && path.includes(name));
-};
+// The server places floating and all-day events in a zone of its own.
+const eventsQuery = ({ from, to }) => `<?xml version="1.0" encoding="utf-8"?>
+<c:calendar-query xmlns:d="DAV:" xmlns:c="urn:ietf:params:xml:ns:caldav">
+  <d:prop><d:getetag/><c:calendar-data/></d:prop>
+  <c:filter><c:comp-filter name="VCALENDAR"><c:comp-filter name="VEVENT">
+    <c:time-range start="${stamp(from - DAY)}" end="${stamp(to + DAY)}"/>
+  </c:comp-filter></c:comp-filter></c:filter>
+</c:calendar-query>`;
 
-export const caldav = (account, { fetch }) => {
+export const caldav = (account, { fetch, onThread }) => {
   const login = Buffer.from(`${account.username}:${account.password}`);
   const headers = { authorization: `Basic ${login.toString('base64')}` };
 
   // The password goes only to the server that it was given for.
-  const folderOf = ({ resourceId }) => {
+  const folderAt = address => {
     const { origin } = new URL(account.url);
-    const url = URL.parse(resourceId);
+    const url = URL.parse(address);
     if (url?.origin !== origin) {
-      throw new CalendarError(`The room's calendar must be on ${origin}.`);
+      throw new CalendarError(
+        `The calendars must be on ${origin}, not ${url?.origin ?? address}.`,
+      );
     }
     return origin + url.pathname.replace(/\/?$/, '/');
   };
 
-  /** Stores `body` as the file, or deletes the file if there is none. */
-  const write = (room, name, body, condition) =>
-    fetch(folderOf(room) + name, {
-      method: body ? 'PUT' : 'DELETE',
+  const placeOf = ({ resourceId, timezone }) => ({
+    url: folderAt(resourceId),
+    timezone,
+  });
+
+  const send = (room, method, name, body, ownHeaders) =>
+    fetch(folderAt(room.resourceId) + name, {
+      method,
       body,
       signal: room.signal,
-      headers: {
-        ...headers,
-        ...condition,
-        'content-type': 'text/calendar; charset=utf-8',
-      },
+      headers: { ...headers, ...ownHeaders },
     });
 
-  const replace = (room, { file }, body) =>
-    write(room, fileName(file.url), body, { 'if-match': file.etag });
+  /** Stores `body` as the file, or deletes the file if there is none. */
+  const write = (room, name, body, condition) =>
+    send(room, body ? 'PUT' : 'DELETE', name, body, {
+      ...condition,
+      'content-type': 'text/calendar; charset=utf-8',
+    });
+
+  const edit = async (room, event, end) =>
+    write(
+      room,
+      event.raw.name,
+      await onThread('edit', { ...placeOf(room), event, end }),
+      { 'if-match': event.raw.etag },
+    );
 
   const findCalendars = async () => {
     const found = { accountType: 'caldav', rootUrl: account.url };
-    const request = { account: found, headers, fetch };
-    found.principalUrl = await fetchPrincipalUrl(request);
-    folderOf({ resourceId: found.principalUrl });
-    const url = folderOf({ resourceId: await fetchHomeUrl(request) });
+    const fetchOptions = { maxBytes: MAX_LISTING_BYTES };
+    const request = { account: found, headers, fetch, fetchOptions };
+    found.principalUrl = folderAt(await fetchPrincipalUrl(request));
+    const url = folderAt(await fetchHomeUrl(request));
     const props = { 'd:displayname': {}, 'd:resourcetype': {} };
-    const entries = await propfind({ url, props, depth: '1', headers, fetch });
-    return entries
+    return (await propfind({ ...request, url, props, depth: '1' }))
       .filter(entry => entry.props?.resourcetype?.calendar)
-      .map(({ href, props: { displayname } }) => ({
+      .map(({ href, props: { displayname: name } }) => ({
         resourceId: new URL(href, url).href,
-        name:
-          typeof displayname === 'object' ? displayname._cdata : displayname,
+        name: typeof name === 'object' ? name._cdata : name,
       }));
   };
 
   return {
-    listRooms: () => findCalendars().catch(explain),
+    listRooms: () =>
+      findCalendars().catch(error => Promise.reject(notUnderstood(error))),
 
-    async read(room, { from, to }) {
-      const files = await fetchCalendarObjects({
-        calendar: { url: folderOf(room) },
-        // The server places floating and all-day events in a zone of its own.
-        timeRange: { start: toIso(from - DAY), end: toIso(to + DAY) },
-        useMultiGet: false,
-        urlFilter: url => !url.endsWith('/'),
-        fetchOptions: { signal: room.signal },
-        headers,
-        fetch,
-      }).catch(explain);
-      const options = {
-        from,
-        to,
-        timezone: room.timezone,
-        isRoom: isRoomAt(room.resourceId),
-        budget: createBudget(),
-      };
-      const events = [];
-      const problems = [];
-      for (const file of files) {
-        const id = fileName(file.url);
-        try {
-          const read = readCalendar(file.data, { ...options, idFor: () => id });
-          events.push(...read.events.map(event => ({ ...event, file })));
-          problems.push(...read.problems);
-        } catch (error) {
-          problems.push(problemWith(id, id, error.message));
-        }
-        checkCount(events.length);
-        await breathe();
-      }
-      return { events, problems };
+    async read(room, window) {
+      const report = await send(room, 'REPORT', '', eventsQuery(window), {
+        depth: '1',
+        'content-type': 'application/xml; charset=utf-8',
+      });
+      const xml = await report.text();
+      return onThread('read', { ...placeOf(room), ...window, xml });
     },
 
     async create(room, event) {
@@ -119,14 +98,7 @@ export const caldav = (account, { fetch }) => {
       return name;
     },
 
-    setEnd: async (room, event, end) =>
-      replace(room, event, withEnd(event.raw, end)),
-
-    free: async (room, event) =>
-      replace(
-        room,
-        event,
-        withRoomFreed(event.raw, isRoomAt(room.resourceId)),
-      ).catch(tolerate(404)),
+    setEnd: edit,
+    free: (room, event) => edit(room, event).catch(tolerate(404)),
   };
 };

@@ -38,7 +38,7 @@ const failure = async response => {
 /** A fetch through the guarded client that throws unless it succeeded. */
 export const strictFetch = outbound => async (url, init) => {
   const response = await outbound
-    .fetch(url, { ...init, timeoutMs: TIMEOUT_MS, maxBytes: MAX_BYTES })
+    .fetch(url, { timeoutMs: TIMEOUT_MS, maxBytes: MAX_BYTES, ...init })
     .catch(cause => {
       throw new CalendarError(
         `The calendar could not be reached. ${cause.message}`,

@@ -24,9 +24,10 @@ const VENDOR_ENDPOINTS = {
  */
 export const createProvider = (
   account,
-  { outbound, calendarEndpoints = VENDOR_ENDPOINTS },
+  { outbound, onThread, calendarEndpoints = VENDOR_ENDPOINTS },
 ) =>
   PROVIDERS[account.provider](account, {
     fetch: strictFetch(outbound),
     endpoints: calendarEndpoints,
+    onThread,
   });
