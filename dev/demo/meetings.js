@@ -14,7 +14,7 @@ const MEETINGS = [
 ];
 
 // Each room's day is shifted, so that some rooms are busy now and some free.
-const SHIFTS = [0, -330, -60, 30, -120, 240, -270];
+const SHIFTS = [0, -360, -60, -270, -120, 240, 30];
 
 /** Today's and tomorrow's meetings for a tenant's nth room. */
 export const meetingsAround = (now, roomIndex) => {

@@ -83,7 +83,7 @@ test('a fresh clone without dev/ goes from nothing to a booked room', async ({
 
   await page.getByRole('link', { name: 'Rooms', exact: true }).click();
   await press('Add room');
-  await fill({ Name: 'Harbour', Floor: '3', Seats: '8' });
+  await fill({ Name: 'Harbour', Floor: '3', Capacity: '8' });
   await page.keyboard.press('Enter');
   await expect(page.getByRole('row', { name: 'Harbour' })).toBeVisible();
 
