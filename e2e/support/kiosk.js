@@ -13,7 +13,7 @@ export const openKiosk = (page, { serverUrl }) =>
 /** Opens the app already paired with a room, and returns its kiosk. */
 export const openPairedKiosk = async (
   page,
-  { serverUrl, apiKey, roomId, settings },
+  { serverUrl, apiKey, roomId, settings, framed = false },
 ) => {
   const call = async (method, path, data) => {
     const response = await page.request.fetch(`${serverUrl}${path}`, {
@@ -38,7 +38,7 @@ export const openPairedKiosk = async (
       items.forEach(([key, text]) => localStorage.setItem(prefix + key, text)),
     [`tablet${tablet}.`, Object.entries({ ...storage, secret })],
   );
-  await page.goto(pageUrl(serverUrl, 'screen', tablet));
+  await page.goto(pageUrl(serverUrl, framed ? 'index' : 'screen', tablet));
   return kiosk;
 };
 

@@ -3,6 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import { getSession, revokeSession } from '../services/authService';
 import { useApi } from './useApi';
 
+/** Sessions that the server has ended itself, by pairing or unpairing. */
+export const spentSessions = new WeakSet();
+
 export const adminKey = name => ['admin', name];
 
 /** What an admin read is dropped with the last screen that shows it. */
@@ -23,9 +26,11 @@ export const useAdminSession = session => {
   const api = useApi(session);
   useEffect(
     () => () => {
-      revokeSession(api);
+      if (!spentSessions.has(session)) {
+        revokeSession(api);
+      }
     },
-    [api],
+    [api, session],
   );
   const { data } = useAdminQuery(session, 'session', getSession);
   return data?.email ?? data?.name;

@@ -5,6 +5,7 @@ import {
   removeKiosk,
 } from '../services/adminService';
 import { ApiError } from '../services/apiError';
+import { spentSessions } from './useAdminSession';
 import { useApi } from './useApi';
 import { useKiosk } from './useKiosk';
 import { usePairing } from './usePairing';
@@ -17,6 +18,7 @@ export const usePairKiosk = session => {
   return useMutation({
     mutationFn: async room => {
       const kiosk = await registerKiosk(api, room.id);
+      spentSessions.add(session);
       await pair({ serverUrl: session.serverUrl, kiosk }).catch(error => {
         throw new ApiError({ code: 'not_stored', detail: error.message });
       });
@@ -44,6 +46,7 @@ export const useUnpairKiosk = session => {
   return useMutation({
     mutationFn: async () => {
       await removeKiosk(api, kioskId);
+      spentSessions.add(session);
       await unpair();
     },
   });
