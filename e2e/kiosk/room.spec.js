@@ -176,6 +176,32 @@ test('a tap on the timeline opens the nearest meeting, and an idle minute closes
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true });
 
+  test('the timeline stays where it was dragged, and comes back to now when idle', async ({
+    page,
+    tenant,
+    time,
+  }) => {
+    const room = await tenant.addRoom(HARBOUR);
+    await tenant.book(room, at('11:00'), at('12:00'));
+    await time.advanceTo('10:59:30');
+    await open(page, tenant, room);
+    const timeline = page.getByLabel('Today’s timeline');
+    const meeting = button(page, /^Design review/);
+    await expect(meeting).toBeInViewport();
+
+    const touches = [{ identifier: 0 }];
+    await timeline.dispatchEvent('touchmove', {
+      touches,
+      changedTouches: touches,
+    });
+    await timeline.getByText('24:00').scrollIntoViewIfNeeded();
+    await time.advance(30_000);
+    await expect(heading(page, 'Busy')).toBeVisible();
+    await expect(meeting).not.toBeInViewport();
+    await time.advance(30_000);
+    await expect(meeting).toBeInViewport();
+  });
+
   test('a brush or a palm does not end a meeting, and a deliberate tap does', async ({
     page,
     context,
@@ -220,7 +246,11 @@ test('the fullest Room Home fits the smallest tablet in German and large text', 
   page,
   tenant,
 }) => {
-  const room = await tenant.addRoom({ ...HARBOUR, checkInRequired: true });
+  const room = await tenant.addRoom({
+    ...HARBOUR,
+    checkInRequired: true,
+    autoReleaseMinutes: 5,
+  });
   const long = {
     title: 'Quartalsplanung '.repeat(8).slice(0, 120),
     joinUrl: 'https://meet.example/q',
