@@ -157,6 +157,14 @@ describe('replies, events and reads in any order', () => {
     expect(tablet.shown()).toEqual([]);
   });
 
+  test('a meeting moved out of the stored week is no longer shown', async () => {
+    const tablet = await startKiosk({ bookings: [standUp] });
+    const [start, end] = [at('10:00') - DAY, at('11:00') - DAY];
+    tablet.tenant.saveBooking({ ...tablet.bookings[0], start, end });
+    await pass();
+    expect(tablet.shown()).toEqual([]);
+  });
+
   test("a restored backup's older versions win", async () => {
     const tablet = await startKiosk({ bookings: [standUp] });
     const [backup] = tablet.bookings;

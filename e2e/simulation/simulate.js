@@ -53,7 +53,8 @@ const recover = async ({ timeline, tablets, tenant, rooms }, stack) => {
   }
 };
 
-const byId = (a, b) => a.id.localeCompare(b.id);
+const without = (items, others) =>
+  items.filter(item => !others.some(other => isDeepStrictEqual(item, other)));
 
 const differenceFromServer = async ({ name, kiosk, record }, now) => {
   const { room } = await record.api.ok.get(`/kiosks/${record.id}`);
@@ -61,19 +62,17 @@ const differenceFromServer = async ({ name, kiosk, record }, now) => {
     `/rooms/${room.id}/bookings?date=${localDate(now, room.timezone)}&days=7`,
   );
   const { pairing, queue, diagnostics } = kiosk.store.getState();
-  const shown = {
-    roomId: pairing.config.room.id,
-    bookings: kiosk.view.getSchedule().bookings.toSorted(byId),
+  const { bookings } = kiosk.view.getSchedule();
+  const differences = {
+    onlyShown: without(bookings, items),
+    onlySaved: without(items, bookings),
+    wrongRoom: without([pairing.config.room], [room]),
     waiting: [...queue, ...diagnostics],
-    isClockRight: Math.abs(kiosk.clock.now() - now) < 1000,
+    clockError: [kiosk.clock.now() - now].filter(ms => Math.abs(ms) > 1000),
   };
-  const saved = {
-    roomId: room.id,
-    bookings: items.sort(byId),
-    waiting: [],
-    isClockRight: true,
-  };
-  return isDeepStrictEqual(shown, saved) ? null : { name, shown, saved };
+  return Object.values(differences).flat().length > 0
+    ? { name, ...differences }
+    : null;
 };
 
 const judge = async ({ timeline, ledger, tablets, tenant }) => {

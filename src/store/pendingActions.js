@@ -1,4 +1,10 @@
-import { BOOKING_ACTIONS, bookNow, byStart, toMs } from '@sidelight/rules';
+import {
+  BOOKING_ACTIONS,
+  bookNow,
+  byStart,
+  overlaps,
+  toMs,
+} from '@sidelight/rules';
 
 const NEW_BOOKING = {
   calendarEventId: null,
@@ -27,7 +33,7 @@ const resultOf = ({ kind, payload, createdAt }, bookings, room) => {
  * The room's bookings as they will be once the queue is sent. Each action is
  * judged as the server will judge it, so one that no longer fits shows nothing.
  */
-export const applyPending = (saved, queue, room) =>
+export const applyPending = (schedule, queue, room) =>
   queue
     .reduce((bookings, action) => {
       const result = resultOf(action, bookings, room);
@@ -37,6 +43,8 @@ export const applyPending = (saved, queue, room) =>
             { ...result, pending: true },
           ]
         : bookings;
-    }, saved)
-    .filter(({ status }) => status !== 'cancelled')
+    }, schedule.bookings)
+    .filter(
+      each => each.status !== 'cancelled' && overlaps(each, schedule.known),
+    )
     .sort((a, b) => byStart(a, b) || (a.id < b.id ? -1 : 1));

@@ -33,7 +33,7 @@ export const createRoomView = ({ store, scheduleCache, clock }) => {
     const next =
       room && saved?.roomId === room.id
         ? {
-            bookings: bookingsFor(saved.bookings, state.queue, room),
+            bookings: bookingsFor(saved, state.queue, room),
             known: saved.known,
             isLoading: false,
           }
