@@ -52,7 +52,7 @@ export const applyConditions = (api, { store, conditions }, refuse) => {
   api.decorateRequest('room').decorateRequest('fault');
   api.addHook('preHandler', async (request, reply) => {
     const { resourceId } = request.params;
-    conditions.onRequest(request.method, resourceId);
+    await conditions.onRequest(request.method, resourceId);
     const fault = conditions.faultFor(request.method, resourceId);
     Object.assign(request, { fault, room: store.rooms.get(resourceId) });
     if (conditions.latencyMs) {

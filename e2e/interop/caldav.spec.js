@@ -82,7 +82,8 @@ providerContract({ test, expect }, async () => {
       await put(uid, linesOf(event, days));
       return { uid, event };
     },
-    rename: ({ uid, event }, title) => put(uid, linesOf({ ...event, title })),
+    change: ({ uid, event }, fields) =>
+      put(uid, linesOf({ ...event, ...fields })),
   };
 });
 

@@ -53,6 +53,8 @@ export const addConnectionRoutes = (app, context) => {
     const { db, body, query, params } = request;
     const connection = toConnection(context, db.tenantId, body);
     if (query.test) {
+      // A revoked key must not reach the network.
+      await db.read(() => []);
       await offeredRooms(context.providerFor(connection));
     }
     return db.transact(async tx => {

@@ -42,7 +42,7 @@ export const wording = ({ title, organiserName, isPrivate }) => {
 
 export const problemWith = (id, name, reason) => ({
   id,
-  message: `Event ${oneLine(name, 80)}: ${oneLine(reason)}`,
+  message: `Event “${oneLine(name, 80)}”: ${oneLine(reason)}`,
 });
 
 export const checkTimes = ({ start, end }) => {
@@ -63,7 +63,7 @@ export const checkCount = count => {
 };
 
 /** Maps a provider's items with `toEvent`, so that a bad one loses no other. */
-export const readEach = (items, window, toEvent) => {
+export const readEach = (items, window, titleField, toEvent) => {
   const events = new Map();
   const problems = [];
   for (const item of items) {
@@ -74,7 +74,13 @@ export const readEach = (items, window, toEvent) => {
         events.set(event.id, event);
       }
     } catch {
-      problems.push(problemWith(item.id, item.id, 'it cannot be read.'));
+      problems.push(
+        problemWith(
+          item.id,
+          item[titleField] || item.id,
+          'its times cannot be read.',
+        ),
+      );
     }
   }
   const inWindow = [...events.values()].filter(event => touches(event, window));

@@ -52,6 +52,27 @@ test('a check-in queued at the last moment is waited for', async () => {
   expect(await sides()).toEqual({ ...KEPT, door: ['09:10-10:00 checkedIn'] });
 });
 
+test('a check-in that arrives in the middle of a turn is not declined', async () => {
+  const door = await withMeeting();
+  const { conditions } = world.calendar;
+  door.add('08:00', '09:00');
+  await door.sync();
+  const [earlier, { id }] = await door.bookings();
+  await door.stayOnlineUntil('09:19');
+  await passSilently('09:21');
+
+  conditions.onRequest = async method => {
+    if (method === 'POST') {
+      conditions.onRequest = () => {};
+      await door.kiosk.api.post(`/bookings/${id}/checkin`, { at: at('09:19') });
+      await door.heartbeat();
+    }
+  };
+  await door.api.delete(`/bookings/${earlier.id}`);
+  await door.sync();
+  expect(door.events()).toMatchObject([{ id: door.id }]);
+});
+
 test("the room's other tablet must report an empty queue too", async () => {
   const door = await withMeeting();
   const other = await door.tenant.pair(door.room);

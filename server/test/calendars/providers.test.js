@@ -32,7 +32,7 @@ describe.each(['microsoft', 'google'])('%s', name => {
         days
           ? calendar.addDailySeries(resourceId, event, days)
           : calendar.addEvent(resourceId, event),
-      rename: (id, title) => calendar.changeEvent(resourceId, id, { title }),
+      change: (id, fields) => calendar.changeEvent(resourceId, id, fields),
     };
   };
 

@@ -85,7 +85,8 @@ export const readCalendar = (
           });
         }
       } catch (error) {
-        problems.push(problemWith(id, uid, error.message));
+        const name = textOf(blocks[0], 'SUMMARY') || uid;
+        problems.push(problemWith(id, name, error.message));
       }
       checkCount(events.length);
     }

@@ -121,7 +121,7 @@ export const google = (account, { fetch, endpoints }) => {
         timeMax: toIso(window.to + DAY),
       };
       const items = await list(calendar, events(room), query, room.signal);
-      return readEach(items, window, item => toEvent(item, room));
+      return readEach(items, window, 'summary', item => toEvent(item, room));
     },
 
     async create(room, event) {

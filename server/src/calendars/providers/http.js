@@ -20,18 +20,15 @@ const retryAfterMs = header => {
   return wait > 0 ? Math.min(wait, HOUR) : undefined;
 };
 
-const failure = async response => {
-  const { status, headers } = response;
-  const body = await response.json().catch(() => null);
-  const said = oneLine(body?.error_description ?? body?.error?.message);
+export const refusal = (status, { said, retryAfter } = {}) => {
   const reason =
     REASONS[status] ??
     (status >= 500
       ? 'The calendar service has a fault'
       : 'The calendar refused the request');
-  return new CalendarError(`${reason} (${status}). ${said}`.trim(), {
+  return new CalendarError(`${reason} (${status}). ${oneLine(said)}`.trim(), {
     status,
-    retryAfterMs: retryAfterMs(headers.get('retry-after')),
+    retryAfterMs: retryAfterMs(retryAfter),
   });
 };
 
@@ -46,7 +43,11 @@ export const strictFetch = outbound => async (url, init) => {
       );
     });
   if (!response.ok) {
-    throw await failure(response);
+    const body = await response.json().catch(() => null);
+    throw refusal(response.status, {
+      said: body?.error_description ?? body?.error?.message,
+      retryAfter: response.headers.get('retry-after'),
+    });
   }
   return response;
 };

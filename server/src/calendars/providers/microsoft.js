@@ -1,7 +1,7 @@
 import { DAY, startOfDate, toIso } from '@sidelight/rules';
 import { bookingIdIn, markFor, readEach, wording } from '../events.js';
 import { findJoinLink } from '../joinLink.js';
-import { notUnderstood, tolerate } from './http.js';
+import { notUnderstood, refusal, tolerate } from './http.js';
 import { allPages, createJsonApi } from './jsonApi.js';
 
 const ROOMS_PER_PAGE = 100;
@@ -103,7 +103,7 @@ export const microsoft = (account, { fetch, endpoints }) => {
         const page = await call(url, { signal: room.signal });
         return { items: page.value, next: page['@odata.nextLink'] };
       });
-      return readEach(items, window, item => toEvent(item, room));
+      return readEach(items, window, 'subject', item => toEvent(item, room));
     },
 
     async create(room, event) {
@@ -135,19 +135,27 @@ export const microsoft = (account, { fetch, endpoints }) => {
       }),
 
     async free(room, event, comment) {
-      if (!event.raw.isOrganizer) {
-        return onEvent(room, event, '/decline', {
-          method: 'POST',
-          json: { comment, sendResponse: true },
-        }).catch(tolerate(404));
+      // Decline and delete take no If-Match, so the event is looked at again.
+      const latest = await onEvent(
+        room,
+        event,
+        '?$select=start,attendees',
+      ).catch(tolerate(404));
+      if (!latest) {
+        return;
       }
-      // Deleting an organiser's copy would cancel it for its attendees.
-      const found = await onEvent(room, event, '?$select=attendees').catch(
-        tolerate(404),
-      );
-      return found?.attendees.length
-        ? patch(room, event, { showAs: 'free' })
-        : onEvent(room, event, '', { method: 'DELETE' }).catch(tolerate(404));
+      if (latest.start.dateTime !== event.raw.start.dateTime) {
+        throw refusal(412);
+      }
+      if (!event.raw.isOrganizer) {
+        const json = { comment, sendResponse: true };
+        await onEvent(room, event, '/decline', { method: 'POST', json });
+      } else if (latest.attendees.length > 0) {
+        // Deleting an organiser's copy would cancel it for its attendees.
+        await patch(room, event, { showAs: 'free' });
+      } else {
+        await onEvent(room, event, '', { method: 'DELETE' });
+      }
     },
   };
 };

@@ -7,7 +7,7 @@ import { selectTouching } from '../../bookings/bookingQueries.js';
  * holding one, or someone has since booked the slot.
  */
 export const mayDecline = async (db, booking, { resumedAt }) => {
-  const { roomId, releaseAt, knownSince, end } = booking;
+  const { id, version, roomId, releaseAt, knownSince, end } = booking;
   const opened = new Date(
     Math.max(checkInWindow(booking).start, toMs(knownSince)),
   );
@@ -15,19 +15,18 @@ export const mayDecline = async (db, booking, { resumedAt }) => {
   if (resumedAt && toMs(resumedAt) > checkInWindow(booking).start) {
     return false;
   }
-  const [{ isNoShow, isTaken }] = await db.read(
+  const slot = { start: releaseAt, end };
+  const [{ isCurrent, isNoShow, isTaken }] = await db.read(
     sql => sql`
       select
+        exists (select from bookings where id = ${id} and version = ${version}) as is_current,
         bool_or(room_id = ${roomId} and online_since <= ${opened})
           and bool_and(coalesce(queue_empty_at >= ${releaseAt}, false)) as is_no_show,
         exists (
-          select from (${selectTouching(sql, roomId, {
-            start: releaseAt,
-            end,
-          })}) other
+          select from (${selectTouching(sql, roomId, slot)}) other
           where status in ('scheduled', 'checkedIn') and source <> 'calendar'
             and known_since >= ${releaseAt}) as is_taken
       from kiosks where room_id = ${roomId} or ${roomId} = any(former_room_ids)`,
   );
-  return isNoShow || isTaken;
+  return isCurrent && (isNoShow || isTaken);
 };

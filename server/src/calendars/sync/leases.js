@@ -33,7 +33,8 @@ export const claimRoom = (db, now, roomId) =>
         returning room_id, lease, failures, resumed_at
       )
       select claimed.*, r.calendar_resource_id as resource_id, s.timezone,
-        c.tenant_id, c.provider, c.settings, c.sealed_secret
+        c.tenant_id, c.provider, c.settings, c.sealed_secret,
+        exists (select from calendar_links where room_id = r.id and pending is not null) as is_owed
       from claimed
       join rooms r on r.id = claimed.room_id
       join sites s on s.id = r.site_id
@@ -56,7 +57,8 @@ const nextRead = ({ roomId, claimedAt }) =>
   claimedAt + PERIOD - ((claimedAt + parseInt(roomId, 16)) % PERIOD);
 
 export const endLease = (db, claim, { failure, readError, hasMore }, now) => {
-  const pause = failure ? 1000 * 2 ** claim.failures : Infinity;
+  // Only a waiting change is worth troubling a failing calendar sooner.
+  const pause = failure && claim.isOwed ? 1000 * 2 ** claim.failures : Infinity;
   const dueAt = new Date(
     hasMore ? now : Math.min(nextRead(claim), now + pause),
   );
@@ -67,7 +69,7 @@ export const endLease = (db, claim, { failure, readError, hasMore }, now) => {
         lease = null, leased_until = 'epoch',
         due_at = case when is_asked then due_at else ${dueAt} end,
         wait_until = ${wait ? new Date(now + wait) : null},
-        failures = ${failure ? claim.failures + 1 : 0},
+        failures = ${failure && claim.isOwed ? claim.failures + 1 : 0},
         read_error = coalesce(${readError}, read_error)
       where ${isLeased(tx, claim)}`,
   );

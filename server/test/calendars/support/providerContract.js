@@ -17,7 +17,7 @@ const newBooking = () => ({
 /**
  * What every provider must do, for Jest or Playwright. `open()` gives an empty
  * calendar named Atlas, for a room in Europe/Berlin: `{ provider, room,
- * conditions, add(event, days), rename(id, title), stranger }`, the last being
+ * conditions, add(event, days), change(id, fields), stranger }`, the last being
  * the provider with wrong credentials.
  */
 export const providerContract = ({ test, expect }, open) => {
@@ -94,16 +94,18 @@ export const providerContract = ({ test, expect }, open) => {
   });
 
   scenario('does not overwrite a newer edit', async calendar => {
-    const { provider, room, add, rename, read } = calendar;
+    const { provider, room, add, change, read } = calendar;
     const id = await add(MEETING);
     const [stale] = (await read()).events;
-    await rename(id, 'Edited');
+    const moved = { start: NINE + HOUR, end: NINE + 2 * HOUR };
+    await change(id, moved);
+    await expect(provider.free(room, stale, 'Released')).rejects.toThrow(
+      /changed in the calendar/,
+    );
     await expect(provider.setEnd(room, stale, NINE + MINUTE)).rejects.toThrow(
       /changed in the calendar/,
     );
-    expect((await read()).events).toMatchObject([
-      { ...MEETING, title: 'Edited' },
-    ]);
+    expect((await read()).events).toMatchObject([moved]);
   });
 
   scenario('makes one event when a reply is lost', async calendar => {
