@@ -16,18 +16,21 @@ const dateFormatIn = timeZone =>
     day: '2-digit',
   });
 
-/** The standard spelling of an IANA zone, or null if there is no such zone. */
+/**
+ * The standard spelling of an IANA zone, or null if there is no such zone. An
+ * abbreviation is none: Intl would read BST as Bangladesh.
+ */
 export const zoneName = typed => {
+  if (!/\/|^UTC$/i.test(typed)) {
+    return null;
+  }
   try {
     const known = dateFormatIn(typed).resolvedOptions().timeZone;
-    if (!/^[A-Z]/.test(known)) {
-      return null;
-    }
     // Intl answers with a zone's oldest name, such as Asia/Calcutta.
-    return /^[A-Z][a-z]+\/[A-Z]/.test(typed) &&
-      known.toLowerCase() !== typed.toLowerCase()
-      ? typed
-      : known;
+    const isNewerName =
+      /^([A-Z][a-z]+([/_]|$))+$/.test(typed) &&
+      known.toLowerCase() !== typed.toLowerCase();
+    return isNewerName ? typed : known;
   } catch {
     return null;
   }

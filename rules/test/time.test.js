@@ -17,6 +17,8 @@ test.each([
   ['UTC', 'UTC'],
   ['Mars/Olympus', null],
   ['+01:00', null],
+  ['BST', null],
+  ['EST', null],
   ['', null],
 ])('the zone typed as "%s" is %s', (typed, name) => {
   expect(zoneName(typed)).toBe(name);

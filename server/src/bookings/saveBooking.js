@@ -19,6 +19,8 @@ const BLANK = {
   releaseAt: null,
 };
 
+export const CANCELLED = { status: 'cancelled', releaseAt: null };
+
 /** A row, or a booking with times in any form, in its API shape. */
 export const toBooking = row => {
   const booking = Object.fromEntries(

@@ -16,7 +16,7 @@ import { lockRoom } from '../rooms/roomQueries.js';
 import { selectTouching } from './bookingQueries.js';
 import { allowed } from './refusals.js';
 import { releaseDue } from './release.js';
-import { saveBooking, toBooking } from './saveBooking.js';
+import { CANCELLED, saveBooking, toBooking } from './saveBooking.js';
 
 const LONGEST_DAYS = 366;
 
@@ -119,8 +119,12 @@ export const cancelBooking = async (tx, request, now) => {
   if (before.status === 'cancelled') {
     return toBooking(before);
   }
-  const after = { status: 'cancelled', releaseAt: null };
-  const booking = await saveBooking(tx, { room, before, after, now });
+  const booking = await saveBooking(tx, {
+    room,
+    before,
+    after: CANCELLED,
+    now,
+  });
   await audit(tx, request, 'booking.cancelled', room.name, {
     bookingId: booking.id,
     start: booking.start,

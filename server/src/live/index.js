@@ -1,6 +1,6 @@
 import websocket from '@fastify/websocket';
 import { COOKIE_NAMES } from '../platform/credentials.js';
-import { accessRefused } from '../platform/problems.js';
+import { accessRefused, invalid } from '../platform/problems.js';
 import { createAudience } from './audience.js';
 import { Connection, MAX_MESSAGE_BYTES, PULSE } from './Connection.js';
 import { notify } from './notify.js';
@@ -48,25 +48,27 @@ export default ({ settings, asTenant, identify, listen, log }) => {
       }),
 
     routes(app) {
-      app.get(
-        '/live',
-        {
-          websocket: true,
-          // The credential comes in the first message, and stays out of logs.
-          config: { access: ['public'] },
-          schema: {
-            tags: ['Events'],
-            summary: 'Open the WebSocket of live events',
-          },
+      app.route({
+        method: 'GET',
+        url: '/live',
+        // The credential comes in the first message, and stays out of logs.
+        config: { access: ['public'] },
+        schema: {
+          tags: ['Events'],
+          summary: 'Open the WebSocket of live events',
         },
-        (socket, { params, headers, cookies }) =>
-          new Connection(socket, hub, {
+        handler: () =>
+          Promise.reject(invalid('Open this address as a WebSocket.')),
+        wsHandler(socket, { params, headers, cookies }) {
+          const cookieToken =
+            headers.origin === settings.publicUrl &&
+            cookies[COOKIE_NAMES.consoleAdmin];
+          return new Connection(socket, hub, {
             slug: params.slug,
-            cookieToken:
-              headers.origin === settings.publicUrl &&
-              cookies[COOKIE_NAMES.consoleAdmin],
-          }),
-      );
+            cookieToken,
+          });
+        },
+      });
     },
 
     async start() {

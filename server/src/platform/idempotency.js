@@ -22,10 +22,15 @@ export const idempotencyRetention = {
   realTime: true,
 };
 
+const sortKeys = (key, value) =>
+  value && typeof value === 'object' && !Array.isArray(value)
+    ? Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1))
+    : value;
+
 const answerOnce = async (tx, request, key, work) => {
   const credentialId = request.caller.id;
   const requestHash = sha256(
-    JSON.stringify([request.method, request.url, request.body]),
+    JSON.stringify([request.method, request.url, request.body], sortKeys),
   );
   const [, [first]] = await tx.batch([
     tx`select pg_advisory_xact_lock(hashtextextended(${

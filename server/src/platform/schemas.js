@@ -26,7 +26,7 @@ export const date = matching(
   { format: 'date' },
 );
 export const time = matching(
-  /^2[01]\d\d-\d\d-\d\dT\d\d:\d\d:[0-5]\d(\.\d{1,9})?(Z|[+-]\d\d:\d\d)$/,
+  /^2[01]\d\d-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-][01]\d:?\d\d)$/,
   'be a time from 2000 to 2199 with an offset, such as 2027-01-31T09:30:00Z',
   { format: 'date-time' },
 );

@@ -1,4 +1,6 @@
 import AjvCompiler from '@fastify/ajv-compiler';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { invalid } from './problems.js';
 import { PATTERN_WORDS } from './schemas.js';
 
@@ -24,6 +26,9 @@ const demand = ({ keyword, params, message }) => {
 const buildValidator = externalSchemas => {
   const [converting, exact] = [true, false].map(coerceTypes =>
     AjvCompiler()(externalSchemas, {
+      // ISO 8601 may leave out the seconds, which the built-in format demands.
+      onCreate: ajv =>
+        ajv.addFormat('date-time', text => isValid(parseISO(text))),
       customOptions: {
         coerceTypes,
         removeAdditional: false,

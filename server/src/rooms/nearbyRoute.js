@@ -23,7 +23,7 @@ const nearbyRoom = is.object({
   },
 });
 
-// An offline kiosk may hold a check-in, so its room's released slots stay taken.
+// A released slot stays taken while one of its kiosks may hold a check-in.
 const selectFreeRooms = (sql, origin, now) => {
   const today = dayRange(localDate(now, origin.timezone), origin.timezone);
   const ahead = {
@@ -36,7 +36,9 @@ const selectFreeRooms = (sql, origin, now) => {
       select min(start) as start
       from (${selectTouching(sql, sql`r.id`, ahead)}) b
       where status in ('scheduled', 'checkedIn') or (status = 'released'
-        and exists (select from kiosks k where k.room_id = r.id and not online))
+        and exists (
+          select from kiosks k where k.room_id = r.id and (not online
+            or coalesce(queue_empty_at, paired_at) < b.release_at)))
     ) taken
     where r.site_id = ${origin.siteId} and r.id <> ${origin.id}
       and (taken.start is null

@@ -1,11 +1,9 @@
 import { MAX_LENGTH } from '@sidelight/rules';
 import { audit } from '../audit/audit.js';
-import { unpairKiosks } from '../kiosks/kiosks.js';
 import { MANAGERS, READERS } from '../platform/access.js';
 import { pageByName, pageOf, pageQuery } from '../platform/paging.js';
-import { Problem } from '../platform/problems.js';
 import * as is from '../platform/schemas.js';
-import { counted } from './names.js';
+import { deleteRoom } from './deleteRoom.js';
 import { lockRoom, readRoom, selectRooms } from './roomQueries.js';
 import { saveRoom } from './saveRoom.js';
 import {
@@ -15,23 +13,6 @@ import {
 } from './schemas.js';
 
 const tags = ['Rooms'];
-
-const requireUnused = async (tx, room, now) => {
-  const [use] = await tx`
-    select
-      (select count(*)::int from kiosks where room_id = ${room.id}) as kiosks,
-      (select count(*)::int from bookings
-       where room_id = ${room.id} and "end" > ${new Date(now)}
-         and status in ('scheduled', 'checkedIn')) as future_bookings`;
-  const parts = [
-    use.kiosks > 0 && counted(use.kiosks, 'kiosk'),
-    use.futureBookings > 0 && counted(use.futureBookings, 'future booking'),
-  ].filter(Boolean);
-  if (parts.length > 0) {
-    const detail = `${room.name} has ${parts.join(' and ')}.`;
-    throw new Problem(409, 'in_use', detail, use);
-  }
-};
 
 export const addRoomRoutes = (app, { clock }) => {
   const save = (request, action) =>
@@ -117,21 +98,13 @@ export const addRoomRoutes = (app, { clock }) => {
       tags,
       summary: 'Delete a room',
       description:
-        'A room with a kiosk or future bookings answers 409 in_use. With force=true its kiosks are unpaired and its bookings deleted; its calendar is left as it is.',
+        'A room with a kiosk or future bookings answers 409 in_use. With force=true its kiosks are unpaired and its bookings cancelled and deleted; its calendar is left as it is.',
       params: is.idParams,
       querystring: is.object({}, { force: is.boolean }),
       response: is.noContent,
     },
     async handler(request, reply) {
-      await request.db.transact(async tx => {
-        const room = await lockRoom(tx, request.params.id);
-        if (!request.query.force) {
-          await requireUnused(tx, room, clock.now());
-        }
-        await unpairKiosks(tx, tx`room_id = ${room.id}`);
-        await tx`delete from rooms where id = ${room.id}`;
-        await audit(tx, request, 'room.deleted', room.name);
-      });
+      await request.db.transact(tx => deleteRoom(tx, request, clock.now()));
       reply.code(204);
     },
   });

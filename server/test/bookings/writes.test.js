@@ -54,6 +54,16 @@ describe('creating', () => {
     expect(refusal(answer)).toBe('400 invalid');
   });
 
+  test.each(['2027-03-10T12:00+01:00', '2027-03-10T16:30:00.000000+0530'])(
+    'the time %s is read',
+    async start => {
+      const body = slot('12:00', '13:00', { start });
+      expect((await office.tenant.api.ok.post('/bookings', body)).start).toBe(
+        at('12:00'),
+      );
+    },
+  );
+
   test('a tap is judged at its own time, for seven days', async () => {
     const tap = slot('09:00', '09:30', { at: at('09:00:10') });
     office.server.clock.freeze('2027-03-17T09:01:00+01:00');
@@ -171,6 +181,15 @@ describe('Idempotency-Key', () => {
     await office.tenant.api.ok.delete(`/bookings/${id}`);
     expect(refusal(await office.kiosk.api.post(...request))).toBe(
       '409 conflict',
+    );
+  });
+
+  test('a repeat may list its fields in another order', async () => {
+    const key = newKey();
+    const { roomId, start, end } = slot('12:00', '13:00');
+    const post = body => office.tenant.api.ok.post('/bookings', body, key);
+    expect(await post({ roomId, start, end })).toEqual(
+      await post({ end, start, roomId }),
     );
   });
 

@@ -1,3 +1,4 @@
+import { untilBlocked } from '../support/locks.js';
 import { at, refusal, setUpOffice } from '../support/office.js';
 
 const office = setUpOffice({ name: 'Harbour', zone: 'east' });
@@ -60,6 +61,40 @@ test('a change to its room, site or tenant reaches a kiosk and the audit log', a
   );
 });
 
+describe('a request that waits on another', () => {
+  const during = async (write, request) => {
+    const { answer } = await office.tenant.db.transact(async tx => {
+      await write(tx);
+      const pending = { answer: request() };
+      await untilBlocked(office.server.ownerSql);
+      return pending;
+    });
+    return answer;
+  };
+
+  test('a check-in survives its room changing site', async () => {
+    const meeting = await office.book('10:20', '11:00');
+    const site = await office.tenant.api.ok.post('/sites', {
+      name: 'Annex',
+      timezone: 'UTC',
+    });
+    const answer = await during(
+      tx => tx`update rooms set site_id = ${site.id}`,
+      () => office.tap(meeting, 'checkin'),
+    );
+    expect(answer.body.status).toBe('checkedIn');
+  });
+
+  test('deleting a room sees the kiosk being paired to it', async () => {
+    const { id } = await office.tenant.addRoom();
+    const answer = await during(
+      tx => tx`update kiosks set room_id = ${id}`,
+      () => office.tenant.api.delete(`/rooms/${id}`),
+    );
+    expect(refusal(answer)).toBe('409 in_use');
+  });
+});
+
 describe('nearby', () => {
   const nearby = (query = '') =>
     office.kiosk.api.ok.get(`/rooms/${office.room.id}/nearby?${query}`);
@@ -92,10 +127,16 @@ describe('nearby', () => {
     ]);
   });
 
-  test('a released slot is not offered while its kiosk is offline', async () => {
+  test('a released slot is not offered while its kiosk may hold a check-in', async () => {
     const kiosk = await office.tenant.pair(
       await add('Quiet', 3, 'east', '10:30', '12:00'),
     );
+    office.moveTo('10:39');
+    await office.heartbeat({}, kiosk);
+    office.moveTo('10:41');
+    await office.server.sweep();
+    await office.heartbeat({ queueSize: 1 }, kiosk);
+    expect((await nearby()).items).toEqual([]);
     office.moveTo('10:45');
     await office.server.sweep();
     expect((await nearby()).items).toEqual([]);
