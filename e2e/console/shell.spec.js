@@ -53,19 +53,26 @@ test('one browser is signed in to two tenants, and they stay apart', async ({
   await expect(rows(otherPage)).toHaveText([/Orchard/]);
 });
 
-test('an expired session leads to sign-in, and says so', async ({
+test('only what a person asks for counts as use, and an expired session says so', async ({
   page,
   tenant,
   visit,
 }) => {
+  const isBackground = async path =>
+    'x-sidelight-background' in
+    (await page.waitForRequest(`**${path}?*`)).headers();
+  const unprompted = isBackground('/sites');
   await visit('/sites');
+  expect(await unprompted).toBe(true);
   await expect(rows(page)).toHaveCount(1);
   await tenant.db.transact(
     tx =>
       tx`update credentials set expires_at = now() where kind = 'consoleAdmin'`,
   );
 
+  const clicked = isBackground('/rooms');
   await page.getByRole('link', { name: 'Rooms' }).click();
+  expect(await clicked).toBe(false);
   await expect(page.getByText('Your session has ended')).toBeVisible();
 });
 

@@ -5,7 +5,7 @@
   place-items: center;
   padding: var(--mantine-spacing-xl) var(--mantine-spacing-md);
   background:
-    radial-gradient(70vmax at 100% 0, var(--mantine-color-blue-3), 28%, transparent),
-    radial-gradient(70vmax at 0 100%, var(--mantine-color-blue-2), 34%, transparent),
+    radial-gradient(70vmax at 100% 0, #b9d2f9 6%, 36%, transparent),
+    radial-gradient(70vmax at 0 100%, var(--mantine-color-blue-2) 6%, 38%, transparent),
     var(--ground);
 }

@@ -4,8 +4,8 @@ import { Link } from 'react-router';
 import { tenantUrl } from '../../api/client.js';
 import CopyField from '../../components/CopyField.jsx';
 
-const roomsLink = (
-  <Anchor component={Link} to="/rooms" inherit underline="always" />
+const linkTo = path => (
+  <Anchor component={Link} to={path} inherit underline="always" />
 );
 
 const PairingSteps = () => {
@@ -14,7 +14,14 @@ const PairingSteps = () => {
     <Stack ta="left" w="100%" maw={480}>
       <List type="ordered" size="sm" spacing="xs">
         <List.Item>
-          <Trans t={t} i18nKey="pair.rooms" components={{ rooms: roomsLink }} />
+          <Trans
+            t={t}
+            i18nKey="pair.rooms"
+            components={{
+              rooms: linkTo('/rooms'),
+              calendars: linkTo('/calendars'),
+            }}
+          />
         </List.Item>
         <List.Item>{t('pair.server')}</List.Item>
         <List.Item>{t('pair.signIn')}</List.Item>

@@ -39,7 +39,8 @@ export const text = {
   },
   pair: {
     title: 'Pair a tablet',
-    rooms: 'Add the room under <rooms>Rooms</rooms>, or import them all.',
+    rooms:
+      'Add the room under <rooms>Rooms</rooms>, or bring it in from your <calendars>calendar</calendars>.',
     server: 'Open Sidelight on the tablet and enter the address below.',
     signIn: 'Sign in there as an admin and choose the room.',
     address: 'Server address',
@@ -53,8 +54,7 @@ export const text = {
     language: 'Language',
     defaultLanguage: 'Organisation default ({{language}})',
     largeText: 'Large text',
-    largeTextHint:
-      'Text is half as big again, and the timeline becomes a list.',
+    largeTextHint: 'Text is 50% larger, and the timeline becomes a list.',
     voice: 'Voice',
     voiceHint: 'People hold a button to book or check in by speaking.',
     noSpeech:

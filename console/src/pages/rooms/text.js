@@ -31,11 +31,11 @@ export const text = {
   },
   empty: {
     title: 'No rooms yet',
-    body: 'Add a room, or import them all from a spreadsheet. Then pair a tablet with each.',
+    body: 'Add a room, import a spreadsheet, or bring them in under Calendars. Then pair a tablet with each.',
   },
   remove: {
     title: 'Delete {{name}}?',
-    body: 'The room and its bookings are removed from Sidelight. This cannot be undone.',
+    body: 'The room and its bookings are removed, and its tablets are unpaired. Its calendar is left as it is. This cannot be undone.',
     anyway: 'Delete anyway',
     done: '{{name}} is deleted.',
   },
