@@ -78,6 +78,8 @@ test('an admin moves to SAML after a test, and is warned of its certificate', as
 
     await list(page, 'Admin addresses').fill(logins.employee.email);
     await page.keyboard.press('Enter');
+    await page.getByRole('link', { name: 'Sessions' }).click();
+    await page.getByRole('button', { name: 'Keep editing' }).click();
     await expect(goLive(page)).toHaveCount(0);
     await runTest(page);
     expect((await colleague.get('/rooms')).status).toBe(200);

@@ -31,8 +31,12 @@ export const addBrowserRoutes = async (app, context) => {
         description:
           'Apps (kiosk, companion) send state and code_challenge, and end at their deep link with a code. Pages (console, employee) end at return_to with a cookie. A refusal ends there with ?error=.',
         querystring: is.object(
-          { client: is.oneOf(['console', 'employee', 'kiosk', 'companion']) },
+          {},
           {
+            client: {
+              ...is.oneOf(['console', 'employee', 'kiosk', 'companion']),
+              default: 'kiosk',
+            },
             state: is.text(500),
             code_challenge: codeChallenge,
             code_challenge_method: is.oneOf(['S256']),

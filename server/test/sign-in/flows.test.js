@@ -1,7 +1,7 @@
 import { logins } from '../../../dev/identity/logins.js';
 import { startServer } from '../support/server.js';
 import { createBrowser } from './support/browser.js';
-import { signOnWorld } from './support/world.js';
+import { newVerifier, signOnWorld } from './support/world.js';
 
 const world = signOnWorld();
 const { admin, employee } = logins;
@@ -150,4 +150,14 @@ test('an admin in a thousand groups signs in over SAML', async () => {
     },
   });
   expect((await tenant.signInPage()).end.search).toBe('');
+});
+
+test('the descriptor’s signInUrl signs a tablet in without naming a client', async () => {
+  const tenant = await world.addTenant('oidc');
+  const url = new URL((await tenant.anonymous.ok.get('/tenant')).signInUrl);
+  url.search = `state=app-state&code_challenge=${newVerifier().codeChallenge}`;
+  const link = await createBrowser().toEnd({ url: url.href }, admin);
+  expect(link.href).toContain(
+    'app.sidelight.kiosk://signed-in?state=app-state&code=',
+  );
 });

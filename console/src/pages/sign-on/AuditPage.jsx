@@ -8,7 +8,7 @@ import PageHeader from '../../components/PageHeader.jsx';
 import TwoLines from '../../components/TwoLines.jsx';
 import { formatDateTime } from '../../utils/time.js';
 
-// "kiosk.paired" and "largeText" read well enough as words to need no text of their own.
+// "room.created" and "largeText" read well enough as words to need no text of their own.
 const inWords = name =>
   name
     .replace(/[._]|(?=[A-Z])/g, ' ')
@@ -25,13 +25,19 @@ const AuditPage = () => {
     }
     return typeof value === 'string' ? value : JSON.stringify(value);
   };
-  const describe = ({ reason, via, ...fields }) =>
+  const describe = ({ target, detail: { reason, via, ...fields } }) =>
     reason ??
     (via && t(`audit.via.${via}`)) ??
     Object.entries(fields)
       .map(([name, value]) => [name, [value ?? []].flat().map(show).join(', ')])
-      .filter(([name, value]) => value && !/(^id|Id)s?$/.test(name))
-      .map(([name, value]) => `${inWords(name)}: ${value}`)
+      .filter(
+        ([name, value]) =>
+          value && value !== target && !/(^id|Id)s?$/.test(name),
+      )
+      .map(
+        ([name, value]) =>
+          `${t(`audit.fields.${name}`, inWords(name))}: ${value}`,
+      )
       .join(' · ');
 
   const columns = [
@@ -64,7 +70,7 @@ const AuditPage = () => {
         );
       },
     },
-    { title: t('audit.details'), render: ({ detail }) => describe(detail) },
+    { title: t('audit.details'), render: describe },
     {
       title: t('audit.when'),
       width: 170,

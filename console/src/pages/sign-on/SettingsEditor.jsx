@@ -3,6 +3,7 @@ import { useForm } from '@mantine/form';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/client.js';
 import { useAction } from '../../api/hooks.js';
+import LeaveGuard from '../../components/LeaveGuard.jsx';
 import MainButton from '../../components/MainButton.jsx';
 import Message from '../../components/Message.jsx';
 import AdminFields from './AdminFields.jsx';
@@ -135,6 +136,7 @@ const SettingsEditor = ({ signOn, request, onLive }) => {
           actions
         )}
       </Step>
+      <LeaveGuard when={form.isDirty()} />
     </Stack>
   );
 };

@@ -1,6 +1,6 @@
 export const auditText = {
   title: 'Audit log',
-  lead: 'Sign-ins, refusals and every admin change. Entries cannot be edited or removed.',
+  lead: 'Sign-ins, refusals and every admin change. Entries cannot be edited or removed. Times are in your browser’s time zone.',
   event: 'Event',
   who: 'Who',
   details: 'Details',
@@ -14,7 +14,23 @@ export const auditText = {
     phone: 'Approved from a phone.',
     link: 'With a set-up link.',
   },
+  fields: {
+    checkInRequired: 'Check-in required',
+    autoReleaseMinutes: 'Minutes until release',
+    timezone: 'Time zone',
+    url: 'Address',
+    metadataUrl: 'Metadata address',
+    create: 'New',
+    update: 'Changed',
+    invalid: 'Skipped',
+  },
   actions: {
+    kiosk: {
+      paired: 'Tablet paired',
+      changed: 'Tablet changed',
+      unpaired: 'Tablet unpaired',
+    },
+    tenant: { changed: 'Organisation changed' },
     signIn: { succeeded: 'Signed in', refused: 'Sign-in refused' },
     signOn: {
       tested: 'Sign-on settings tested',

@@ -8,7 +8,7 @@ export const text = {
     tabletAdmin: 'Tablet',
     employee: 'Desk booking',
     setup: 'Set-up page',
-    kiosk: 'Kiosk',
+    kiosk: 'Tablet',
     apiKey: 'API key',
     operator: 'Server operator',
   },
@@ -128,7 +128,7 @@ export const text = {
   },
   sessions: {
     title: 'Sessions',
-    lead: 'Everyone who is signed in now. A console session ends after 30 idle minutes or 8 hours, and a tablet’s after 10 minutes.',
+    lead: 'Everyone who is signed in now. A console session ends after 30 idle minutes or 8 hours, and a tablet’s after 10 minutes. Times are in your browser’s time zone.',
     search: 'Search by name or address',
     whose: 'Whose sessions',
     admins: 'Admins',
