@@ -14,11 +14,6 @@ const withMeeting = async provider => {
   return { ...door, id };
 };
 
-const passSilently = time => {
-  world.moveTo(time);
-  return world.server.sweep();
-};
-
 test.each(['microsoft', 'google'])(
   '%s: a no-show is declined once',
   async name => {
@@ -34,7 +29,7 @@ test.each(['microsoft', 'google'])(
 
 test('a dead tablet declines nothing, even after it wakes', async () => {
   const { heartbeat, sides } = await withMeeting();
-  await passSilently('09:25');
+  await world.releaseAt('09:25');
   expect(await sides()).toEqual(KEPT);
   await heartbeat();
   expect(await sides()).toEqual(KEPT);
@@ -43,7 +38,7 @@ test('a dead tablet declines nothing, even after it wakes', async () => {
 test('a check-in queued at the last moment is waited for', async () => {
   const { stayOnlineUntil, heartbeat, tap, sides } = await withMeeting();
   await stayOnlineUntil('09:19');
-  await passSilently('09:21');
+  await world.releaseAt('09:21');
   await heartbeat(1);
   expect(await sides()).toEqual(KEPT);
 
@@ -59,7 +54,7 @@ test('a check-in that arrives in the middle of a turn is not declined', async ()
   await door.sync();
   const [earlier, { id }] = await door.bookings();
   await door.stayOnlineUntil('09:19');
-  await passSilently('09:21');
+  await world.releaseAt('09:21');
 
   conditions.onRequest = async method => {
     if (method === 'POST') {
@@ -95,14 +90,14 @@ test('a tablet that stood at another door is no witness', async () => {
 
 test('booking the released slot declines the meeting', async () => {
   const { book, sides } = await withMeeting();
-  await passSilently('09:25');
+  await world.releaseAt('09:25');
   await book('09:25', '09:55');
   expect((await sides()).calendar).toEqual(['09:25-09:55']);
 });
 
 test('a clash in the calendar does not count as booking the slot', async () => {
   const { add, sides } = await withMeeting();
-  await passSilently('09:25');
+  await world.releaseAt('09:25');
   add('09:30', '10:30');
   await sides();
   expect((await sides()).calendar).toEqual(['09:10-10:00', '09:30-10:30']);
@@ -110,7 +105,7 @@ test('a clash in the calendar does not count as booking the slot', async () => {
 
 test('a meeting restored after its decline holds the calendar again', async () => {
   const { tenant, room, api, tap, fail, sides } = await withMeeting();
-  await passSilently('09:25');
+  await world.releaseAt('09:25');
   const other = await tenant.book(room, at('09:30'), at('09:45'));
   await sides();
   await api.delete(`/bookings/${other.id}`);

@@ -82,7 +82,7 @@ test.each([
   async (_, time, action) => {
     const { edit, tap, sides } = await withMeeting({ checkInRequired: true });
     world.moveTo(time);
-    await (action ? tap(action) : world.server.sweep());
+    await (action ? tap(action) : world.releaseAt(time));
     await sides();
     edit({ start: at('14:00'), end: at('15:00') });
     expect(await sides()).toEqual({
@@ -94,8 +94,7 @@ test.each([
 
 test('a released meeting moved to a moment ago is scheduled again', async () => {
   const { edit, sides } = await withMeeting({ checkInRequired: true });
-  world.moveTo('14:00:20');
-  await world.server.sweep();
+  await world.releaseAt('14:00:20');
   edit({ start: at('14:00'), end: at('15:00') });
   expect((await sides()).door).toEqual(['14:00-15:00 scheduled']);
 });

@@ -1,6 +1,7 @@
 import { MINUTE } from '@sidelight/rules';
 import { startCalendar } from '../../../../dev/calendar/index.js';
 import { createMovableClock } from '../../../../dev/clock.js';
+import { eventually } from '../../support/eventually.js';
 import { at } from '../../support/office.js';
 import { startServer } from '../../support/server.js';
 
@@ -14,7 +15,22 @@ const span = ({ start, end }) =>
 /** A server and a stand-in calendar for a file's tests, which begin at 09:00. */
 export const setUpCalendars = () => {
   const clock = createMovableClock();
-  const world = { clock, moveTo: time => clock.freeze(at(time)) };
+  const world = {
+    clock,
+    moveTo: time => clock.freeze(at(time)),
+    /** A release waits for the next sweep while a sync holds the room's lock. */
+    releaseAt: time =>
+      eventually(async () => {
+        world.moveTo(time);
+        await world.server.sweep();
+        const due = await world.server.ownerSql`
+          select from bookings
+          where status = 'scheduled' and release_at <= ${new Date(
+            clock.now(),
+          )}`;
+        expect(due).toHaveLength(0);
+      }),
+  };
   beforeAll(async () => {
     world.moveTo('09:00');
     world.calendar = await startCalendar();
@@ -90,7 +106,7 @@ export const linkRoom = async (world, { provider, ...fields } = {}) => {
         clock.advance(Math.min(3 * MINUTE, Date.parse(at(time)) - clock.now()));
         await heartbeat();
       }
-      await server.sweep();
+      await world.releaseAt(time);
     },
 
     /** Syncs, then says what each side has. */
