@@ -24,9 +24,11 @@ const device = ban(
 const upward = (...layers) =>
   ban(folders(...layers), 'Imports run screens → hooks → store → services.');
 const acrossTenants = ban(
-  'acrossTenants|^postgres$|^graphile-worker$',
+  '(acrossTenants|openPlatform|database)\\.js|/operator/|^postgres$|^graphile-worker$',
   'A feature reaches the database only as one tenant.',
 );
+
+const features = 'server/src/!(platform|operator)/**/*.js';
 
 const restrict = (files, ...patterns) => ({
   files,
@@ -74,5 +76,17 @@ module.exports = [
   restrict(['src/store/**'], device, upward('screens', 'hooks')),
   restrict(['src/services/**'], device, upward('screens', 'hooks', 'store')),
   restrict(['{rules,server,console}/src/**'], app),
-  restrict(['server/src/!(platform|operator)/**/*.js'], app, acrossTenants),
+  restrict([features], app, acrossTenants),
+  {
+    files: [features],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['platform', 'databaseUrl'].map(property => ({
+          property,
+          message: acrossTenants.message,
+        })),
+      ],
+    },
+  },
 ];

@@ -1,5 +1,5 @@
 import { MINUTE } from '@sidelight/rules';
-import { CHANNEL } from '../server/src/platform/database.js';
+import { CHANNEL } from '../server/src/platform/channel.js';
 
 const route = { config: { access: ['public'] }, schema: { hide: true } };
 

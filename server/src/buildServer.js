@@ -3,7 +3,7 @@ import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import featureList from './features.js';
 import { enforceAccess, requireDeclaredAccess } from './platform/access.js';
-import { CHANNEL } from './platform/database.js';
+import { CHANNEL } from './platform/channel.js';
 import { answerError } from './platform/errorHandler.js';
 import { idempotencyRetention } from './platform/idempotency.js';
 import { createIdentifier, identifyRequests } from './platform/identify.js';

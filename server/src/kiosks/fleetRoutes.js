@@ -31,7 +31,7 @@ const listFleet = async ({ db, caller, query }, now) => {
     sql`
       select * from (
         select *, case
-          when not online then 0
+          when ${query.order === 'name'} or not online then 0
           when battery_pct <= ${LOW_BATTERY_PCT} or queue_size > 0 then 1
           when last_diagnostic_at > ${new Date(now - DAY)} then 2
           else 3 end as rank
@@ -60,7 +60,14 @@ export const addFleetRoutes = (app, { clock }) => {
     schema: {
       tags,
       summary: 'List kiosks, problems first',
-      querystring: pageQuery({ search: is.text(MAX_LENGTH.name) }),
+      querystring: pageQuery({
+        search: is.text(MAX_LENGTH.name),
+        order: {
+          ...is.oneOf(['problems', 'name']),
+          description:
+            'To read every page, order by name: a kiosk whose health changes moves between pages.',
+        },
+      }),
       response: {
         200: pageOf(is.object(kioskFields), {
           total: is.integer,

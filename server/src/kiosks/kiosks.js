@@ -53,13 +53,13 @@ export const reconfigureKiosks = async (tx, condition, changes, now) => {
 };
 
 export const unpairKiosks = async (tx, condition) => {
-  await revokeCredentials(
-    tx,
-    tx`kiosk_id in (select id from kiosks where ${condition})`,
-  );
+  const locked = await tx`
+    select id from kiosks where ${condition} order by id for update`;
+  const ids = locked.map(({ id }) => id);
+  await revokeCredentials(tx, tx`kiosk_id = any(${ids})`);
   const kiosks = await selectKiosks(
     tx,
-    tx`delete from kiosks where ${condition} returning *`,
+    tx`delete from kiosks where id = any(${ids}) returning *`,
   );
   await Promise.all(
     kiosks.map(({ id }) => tx.publish({ type: 'kiosk.removed', data: { id } })),

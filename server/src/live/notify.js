@@ -1,4 +1,4 @@
-import { CHANNEL } from '../platform/database.js';
+import { CHANNEL } from '../platform/channel.js';
 
 const LIVE_TYPES = /^(booking\.|config\.changed|kiosk\.(changed|removed))/;
 const MAX_NOTIFY_BYTES = 7999;

@@ -3,7 +3,10 @@ import postgres from 'postgres';
 import { accessRefused } from './problems.js';
 
 export const TENANT_ROLE = 'sidelight_tenant';
-export const CHANNEL = 'sidelight';
+
+/** For the libraries that connect through pg, which reads sslmode unlike psql. */
+export const forPg = databaseUrl =>
+  databaseUrl.replace(/[?&]sslmode=[^&]*/, '$&&uselibpqcompat=true');
 
 export const connect = (databaseUrl, options) =>
   postgres(databaseUrl, {

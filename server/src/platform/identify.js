@@ -12,6 +12,16 @@ const LONG_LIVED = ['kiosk', 'apiKey', 'readOnlyKey'];
  */
 export const createIdentifier = ({ acrossTenants, context: { asTenant } }) => {
   const cache = new LRUCache({ max: 50_000, ttl: 10 * 60_000 });
+  const tenants = new LRUCache({ max: 10_000, ttl: 1000 });
+
+  // Keeps a flood of requests off the few connections that the sweeps share.
+  const findTenant = async slug => {
+    const tenant = SLUG.test(slug) && (await acrossTenants.findTenant(slug));
+    if (tenant && !tenant.suspendedAt) {
+      tenants.set(slug, tenant);
+    }
+    return tenant;
+  };
 
   /** Answers { tenant, caller, db }, or as much of it as is known and a refusal. */
   return async (slug, token, { isUse = true } = {}) => {
@@ -20,7 +30,7 @@ export const createIdentifier = ({ acrossTenants, context: { asTenant } }) => {
     if (cached) {
       return cached;
     }
-    const tenant = SLUG.test(slug) && (await acrossTenants.findTenant(slug));
+    const tenant = tenants.get(slug) ?? (await findTenant(slug));
     const refuse = code => ({ tenant, refusal: accessRefused(code) });
     if (!tenant) {
       return {

@@ -2,7 +2,7 @@ import { EventEmitter, once } from 'node:events';
 import { setTimeout as wait } from 'node:timers/promises';
 import { Logger, run } from 'graphile-worker';
 import { MINUTE } from '@sidelight/rules';
-import { connect } from './database.js';
+import { connect, forPg } from './database.js';
 
 const CONCURRENT_JOBS = 24;
 const RESTART_MS = 2000;
@@ -32,7 +32,7 @@ const startRunner = async ({ settings, asTenant, log }, tasks) => {
   const events = new EventEmitter();
   const created = once(events, 'pool:create');
   const runner = await run({
-    connectionString: settings.databaseUrl,
+    connectionString: forPg(settings.databaseUrl),
     maxPoolSize: 4,
     concurrency: CONCURRENT_JOBS,
     pollInterval: 1000,

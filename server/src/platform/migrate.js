@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { Logger, runMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
-import { TENANT_ROLE } from './database.js';
+import { TENANT_ROLE, forPg } from './database.js';
 import { SetupError } from './settings.js';
 
 const MIGRATIONS = fileURLToPath(new URL('../../migrations', import.meta.url));
@@ -44,11 +44,11 @@ export const migrate = async (ownerSql, databaseUrl) => {
     await sql`select pg_advisory_lock(hashtext('sidelight.migrate'))`;
     await joinTenantRole(sql);
     await runMigrations({
-      connectionString: databaseUrl,
+      connectionString: forPg(databaseUrl),
       logger: new Logger(() => quiet),
     });
     await runner({
-      databaseUrl,
+      databaseUrl: forPg(databaseUrl),
       dir: MIGRATIONS,
       direction: 'up',
       migrationsTable: 'migrations',

@@ -1,0 +1,2 @@
+/** Where processes tell each other of events. The migrations name it too. */
+export const CHANNEL = 'sidelight';
