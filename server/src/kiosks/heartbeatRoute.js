@@ -21,14 +21,13 @@ const storeDiagnostics = (tx, kioskId, events) =>
       delete from diagnostic_events where kiosk_id = ${kioskId} and id in (
         select id from diagnostic_events where kiosk_id = ${kioskId}
         order by at desc offset ${KEPT_DIAGNOSTICS})`,
-    tx`
-      update kiosks set last_diagnostic_at = (
-        select max(at) from diagnostic_events where kiosk_id = ${kioskId})
-      where id = ${kioskId}`,
   ]);
 
 const recordHeartbeat = async (tx, kioskId, report, now) => {
-  const { batteryPct, appVersion, queueSize, configVersion } = report;
+  const { batteryPct, appVersion, queueSize, configVersion, events } = report;
+  const lastDiagnosticAt = events
+    .map(event => event.at)
+    .sort((a, b) => b - a)[0];
   const at = new Date(now);
   const isDrained = queueSize === 0;
   const kiosks = await writeKiosks(
@@ -40,6 +39,7 @@ const recordHeartbeat = async (tx, kioskId, report, now) => {
     )},
         online_since = case when online and offline_at > ${at} then online_since else ${at} end,
         battery_pct = ${batteryPct}, app_version = ${appVersion}, queue_size = ${queueSize},
+        last_diagnostic_at = greatest(last_diagnostic_at, ${lastDiagnosticAt}),
         queue_empty_at = case when ${isDrained} then ${at} else queue_empty_at end,
         former_room_ids = case when ${isDrained} and config_version = ${configVersion}
           then '{}' else former_room_ids end
@@ -88,7 +88,7 @@ export const addHeartbeatRoute = (app, { clock }) => {
           await storeDiagnostics(tx, kioskId, events);
         }
         const [kiosk, calendarStale] = await Promise.all([
-          recordHeartbeat(tx, kioskId, body, now),
+          recordHeartbeat(tx, kioskId, { ...body, events }, now),
           isCalendarStale(tx, kioskId, now),
         ]);
         return {
