@@ -9,6 +9,7 @@ import {
   revokeSession,
   startPhoneSignIn,
 } from './authService';
+import { refuseLink, signInScreens } from './strayLinks';
 
 const POLL_MS = 2000;
 
@@ -56,15 +57,6 @@ export const createSignIn = ({ device, api, tenant, kiosk, onProgress }) => {
     }
   };
 
-  const refuseLink = ({ code }) => {
-    onProgress(shown => ({ ...shown, error: 'unexpected_link' }));
-    kiosk?.report('sign_in_refused', 'A sign-in link arrived unasked');
-    if (code) {
-      // With a verifier that cannot match, the server voids the code and audits it.
-      redeemCode(api, code, createAttempt()).catch(() => {});
-    }
-  };
-
   const followLink = async url => {
     const link = readReturnLink(url);
     const attempt = current;
@@ -74,7 +66,8 @@ export const createSignIn = ({ device, api, tenant, kiosk, onProgress }) => {
       return;
     }
     if (!isAwaited) {
-      refuseLink(link);
+      onProgress(shown => ({ ...shown, error: 'unexpected_link' }));
+      refuseLink(link, { device, serverUrl, report: kiosk?.report });
     } else if (!link.code) {
       fail(attempt, link.error || 'sign_in_failed');
     } else {
@@ -136,11 +129,14 @@ export const createSignIn = ({ device, api, tenant, kiosk, onProgress }) => {
     /** Starts listening, and returns the function that abandons the sign-in. */
     open(listener) {
       onSignedIn = listener;
+      const screen = { serverUrl, isOpen: true };
+      signInScreens.set(device, screen);
       const stopListening = device.browser.onLink(followLink);
       if (!tenant.browserSignIn) {
         startOnPhone();
       }
       return () => {
+        screen.isOpen = false;
         stopListening();
         drop();
       };
