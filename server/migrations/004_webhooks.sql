@@ -7,6 +7,7 @@ create table webhooks (
   active boolean not null default true,
   -- Which of the tenant's few job lanes its deliveries take turns in.
   lane integer not null,
+  timed_out_at timestamptz(3),
   created_at timestamptz(3) not null default now(),
   primary key (tenant_id, id)
 );

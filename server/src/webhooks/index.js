@@ -10,12 +10,5 @@ export default context => ({
   },
   listeners: [createWebhookListener(context)],
   tasks: { [DELIVER_TASK]: createDeliverTask(context) },
-  retention: [
-    {
-      table: 'webhook_deliveries',
-      column: 'created_at',
-      days: 14,
-      where: "status <> 'pending'",
-    },
-  ],
+  retention: [{ table: 'webhook_deliveries', column: 'created_at', days: 14 }],
 });

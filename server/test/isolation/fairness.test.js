@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from '@sidelight/rules';
-import { TEST_EVENT, enqueueEvent } from '../../src/webhooks/enqueue.js';
+import { enqueueEvent } from '../../src/webhooks/enqueue.js';
 import { eventually } from '../support/eventually.js';
 import { startServer } from '../support/server.js';
 import { startReceiver } from '../webhooks/receiver.js';
@@ -40,7 +40,7 @@ test("a flood of jobs for silent receivers delays no other tenant's release", as
   for (let count = 0; count < 20; count += 1) {
     await silent.subscribe(noisy);
   }
-  const event = { type: TEST_EVENT, data: {} };
+  const event = { type: 'booking.created', data: {} };
   await noisy.db.transact(tx =>
     tx.batch(
       Array.from({ length: 100 }, () =>
