@@ -156,7 +156,7 @@ test('delete leaves no row and no job, and touches no other tenant', async () =>
 
   await json(`tenant delete ${ours.slug}`);
   expect(await tablesNaming(ours)).toEqual([]);
-  expect((await live.closed).code).toBe(4401);
+  expect((await live.closed).reason).toBe('tenant_suspended');
   expect((await ours.api.get('/rooms')).status).toBe(401);
   expect(await snapshot(sql, theirs)).toEqual(before);
   expect(await tablesNaming(theirs)).toContain('_private_jobs');
