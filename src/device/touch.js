@@ -1,6 +1,6 @@
 import { DeviceEventEmitter } from 'react-native';
 
-// React Native's touch events carry no contact size, so MainActivity reports palms.
+// React Native's touch events carry no contact size, so PalmWatcher.kt reports palms.
 let isPalm = false;
 DeviceEventEmitter.addListener('palmChanged', value => {
   isPalm = value;

@@ -2,7 +2,7 @@ export const text = {
   title: 'Desks',
   lead: 'People book a desk on their phone and confirm it at any tablet on its site.',
   address: 'Where employees book',
-  search: 'Search desks',
+  search: 'Search by desk, zone or site',
   add: 'Add desk',
   importTitle: 'Import desks',
   editDesk: 'Edit desk',
