@@ -58,7 +58,10 @@ export const startIdentity = async ({ port = 0 } = {}) => {
     setDown(down) {
       switches.down = down;
     },
-    /** `idToken(token, key)` replaces each ID token; `saml` overrides a response's fields before signing. */
+    /**
+     * `idToken(token, key)` replaces each ID token, `rateLimited` names an OIDC
+     * endpoint that answers 429, and `saml` overrides a response's fields before signing.
+     */
     setFaults(faults) {
       switches.faults = faults;
     },

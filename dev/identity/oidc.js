@@ -123,6 +123,9 @@ export const createOidc = (origin, switches) => {
       if (url.pathname.startsWith(`${OIDC_PATH}/login/`)) {
         return logIn(request, response);
       }
+      if (url.pathname === `${OIDC_PATH}/${switches.faults.rateLimited}`) {
+        return response.writeHead(429).end();
+      }
       if (!switches.vendor.asksAgain) {
         url.searchParams.delete('prompt');
         url.searchParams.delete('max_age');

@@ -8,12 +8,13 @@ import {
   restartKiosk,
   restoreNetwork,
 } from '../support/kiosk.js';
-import { logIn, signInOnTablet } from '../support/signIn.js';
+import { logIn, openTabletBrowser, signInOnTablet } from '../support/signIn.js';
 import {
   button,
   enterAddress,
   heading,
   scanAndApprove,
+  tapLogo,
   test,
 } from '../support/tabletAdmin.js';
 import { at, expect, expectAccessible } from '../support/test.js';
@@ -121,28 +122,45 @@ test('pairs by phone, the only way offered when the provider cannot ask again', 
   expect(await office.sessions()).toEqual(['revoked']);
 });
 
+const expectLinkRefused = async ({ page, tenant, office }) => {
+  await expect(page.getByText('did not ask for that sign-in')).toBeVisible();
+  await expect
+    .poll(() => tenant.db.read(sql => sql`select action from audit_events`))
+    .toContainEqual({ action: 'signIn.refused' });
+  expect(await office.sessions()).toEqual([]);
+};
+
 test('refuses a deep link that it did not ask for', async ({
   page,
   tenant,
   office,
 }) => {
   await office.openAtSignIn();
-  const opening = page.context().waitForEvent('page');
-  await button(page, 'single sign-on').click();
-  const browser = await opening;
-  await browser.getByLabel('Email').waitFor();
+  const browser = await openTabletBrowser(page);
   const other = 'A'.repeat(43);
   await browser.goto(
     `${tenant.serverUrl}/auth/start?client=kiosk&state=${other}&code_challenge=${other}`,
   );
   await logIn(browser);
 
-  await expect(page.getByRole('alert')).toContainText('did not ask for that');
-  await expect
-    .poll(() => tenant.db.read(sql => sql`select action from audit_events`))
-    .toContainEqual({ action: 'signIn.refused' });
-  expect(await office.sessions()).toEqual([]);
+  await expectLinkRefused({ page, tenant, office });
 });
+
+for (const isPaired of [false, true]) {
+  test(`refuses a deep link that comes after the idle return to ${
+    isPaired ? 'Room Home' : 'the Server step'
+  }`, async ({ page, tenant, office, time }) => {
+    await (isPaired
+      ? office.openPaired().then(() => tapLogo(page))
+      : office.openAtSignIn());
+    const browser = await openTabletBrowser(page);
+    await time.advance(3 * 60_000);
+    await expect(button(page, 'single sign-on')).toBeHidden();
+    await logIn(browser);
+
+    await expectLinkRefused({ page, tenant, office });
+  });
+}
 
 test('an abandoned Room Pick revokes its session and stays in Setup', async ({
   page,

@@ -4,7 +4,7 @@ import { expect, expectAccessible, test } from '../support/test.js';
 
 test.use({ viewport: { width: 375, height: 700 } });
 
-test('a phone names the tablet, insists on presence and the code, and can refuse', async ({
+test('a phone names the tablet, insists on presence and the code, can refuse, and signs out', async ({
   page,
   stack,
   tenant,
@@ -44,4 +44,10 @@ test('a phone names the tablet, insists on presence and the code, and can refuse
   await page.getByRole('button', { name: 'Refuse' }).click();
   await expect(page.getByText('This request was refused')).toBeVisible();
   expect((await poll(unknown)).body.code).toBe('sign_in_failed');
+
+  await expect(page.getByText('stays signed in')).toContainText('admin@');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByText('You are signed out')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('Sign in to see which one')).toBeVisible();
 });

@@ -21,14 +21,19 @@ export const signInAt = async (page, url, login) => {
   await page.waitForURL(({ origin }) => origin === new URL(url).origin);
 };
 
-/** From the tablet's sign-in screen, through the browser that it opens. */
-export const signInOnTablet = async (page, login) => {
+/** From the tablet's sign-in screen to the provider's page, in the browser that it opens. */
+export const openTabletBrowser = async page => {
   const opening = page.context().waitForEvent('page');
   await page
     .getByRole('button', { name: 'Sign in with single sign-on' })
     .click();
-  await logIn(await opening, login);
+  const browser = await opening;
+  await browser.getByLabel('Email').waitFor();
+  return browser;
 };
+
+export const signInOnTablet = async (page, login) =>
+  logIn(await openTabletBrowser(page), login);
 
 /** `url` is what the tablet's QR code holds, and `userCode` what it shows beside it. */
 export const approveOnPhone = async (phone, { url, userCode }) => {

@@ -45,8 +45,8 @@ create table sign_in_attempts (
   sealed_checks text not null,
   started_at timestamptz(3) not null,
   answers integer not null default 0,
-  subject text,
   authenticated_at timestamptz(3),
+  answered_at timestamptz(3),
   primary key (tenant_id, state_hash),
   foreign key (tenant_id, settings_id) references sign_on_settings on delete cascade,
   foreign key (tenant_id, kiosk_id) references kiosks on delete cascade

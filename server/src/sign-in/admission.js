@@ -1,8 +1,5 @@
 import { isGoogle } from './protocols/addresses.js';
-import { failed, Refusal, stale } from './refusal.js';
-
-// OIDC rounds auth_time down to the second, and no two clocks agree exactly.
-export const FRESHNESS_SKEW_MS = 5000;
+import { failed, Refusal } from './refusal.js';
 
 const UNVERIFIED =
   'The provider has not verified the address (“email_verified”, or “xms_edov” in Entra ID).';
@@ -72,19 +69,6 @@ export const adminRefusal = (settings, identity) => {
     'admin_required',
     reasons.join(' ') || 'Nobody has been made an admin.',
   );
-};
-
-/**
- * The demand for a fresh sign-in passes through the browser, where it can be
- * removed, so only the provider's signed time proves that it asked again.
- */
-export const freshnessRefusal = ({ authenticatedAt }, startedAt) => {
-  if (!Number.isFinite(authenticatedAt)) {
-    return stale('The provider did not say when the person signed in.');
-  }
-  return authenticatedAt < startedAt - FRESHNESS_SKEW_MS
-    ? stale('The provider reused an earlier sign-in and did not ask again.')
-    : null;
 };
 
 /** Google's one issuer vouches for every Google account; `hd` names the Workspace that manages it. */

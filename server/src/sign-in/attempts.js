@@ -1,16 +1,14 @@
 import rateLimit from '@fastify/rate-limit';
-import { MINUTE } from '@sidelight/rules';
 import { cookieOptions } from '../platform/credentials.js';
 import { randomToken, sha256 } from '../platform/secrets.js';
 import { tenantUrl } from '../platform/settings.js';
-import { FRESHNESS_SKEW_MS, freshnessRefusal } from './admission.js';
 import { CLIENTS, needsFreshSignIn } from './clients.js';
 import { protocols } from './protocols/index.js';
-import { expired, failed, stale } from './refusal.js';
+import { ATTEMPT_LIFETIME_MS } from './protocols/times.js';
+import { expired, failed } from './refusal.js';
 import { readSamlKey } from './settings/samlKey.js';
 import { CLIENT_SECRET, refreshProvider } from './settings/settingsStore.js';
 
-const LIFETIME = 15 * MINUTE;
 const CHECKS = 'sign-in checks';
 const BROWSER_COOKIE = 'sidelight_sign_in';
 
@@ -34,7 +32,7 @@ const markBrowser = (request, reply) => {
   reply.setCookie(BROWSER_COOKIE, mark, {
     ...cookieOptions(request.tenant),
     sameSite: 'none',
-    maxAge: LIFETIME / 1000,
+    maxAge: ATTEMPT_LIFETIME_MS / 1000,
   });
   return sha256(mark);
 };
@@ -93,7 +91,7 @@ export const verifyAnswer = async (
   if (attempt.answers > 1) {
     throw expired('This sign-in has already been answered.');
   }
-  if (Date.now() - attempt.startedAt > LIFETIME) {
+  if (Date.now() - attempt.startedAt > ATTEMPT_LIFETIME_MS) {
     throw expired('The sign-in took longer than 15 minutes.');
   }
   if (protocol !== settings.protocol) {
@@ -117,30 +115,4 @@ export const verifyAnswer = async (
     answer,
     JSON.parse(checks),
   );
-};
-
-/**
- * Refuses unless the person signed in for this very attempt. One left open in a
- * tablet's browser would otherwise look fresh as soon as an admin signs in there.
- */
-export const requireFreshSignIn = async (db, attempt, identity) => {
-  const refusal = freshnessRefusal(identity, attempt.startedAt);
-  if (refusal) {
-    throw refusal;
-  }
-  const at = new Date(identity.authenticatedAt);
-  const later = await db.transact(
-    tx => tx`
-      with noted as (
-        update sign_in_attempts set subject = ${
-          identity.subject
-        }, authenticated_at = ${at}
-        where state_hash = ${attempt.stateHash})
-      select from sign_in_attempts
-      where subject = ${identity.subject} and authenticated_at = ${at}
-        and started_at > ${new Date(+attempt.startedAt + FRESHNESS_SKEW_MS)}`,
-  );
-  if (later.length > 0) {
-    throw stale('The provider reused the sign-in of a later attempt.');
-  }
 };

@@ -8,15 +8,13 @@ import { bearerSession, openSession, toPerson } from './sessions.js';
 /** The single-use code that a deep link carries in place of a session. */
 export const issueCode = async (tx, attempt, kind, identity) => {
   const code = randomToken();
+  const { settingsId, verifierHash, kioskId } = attempt;
+  const person = tx.json(toPerson(identity));
   await tx`
     insert into sign_in_codes
       (code_hash, settings_id, verifier_hash, kind, person, kiosk_id, expires_at)
-    values (${sha256(code)}, ${attempt.settingsId}, ${
-    attempt.verifierHash
-  }, ${kind},
-      ${tx.json(toPerson(identity))}, ${
-    attempt.kioskId
-  }, now() + interval '60 seconds')`;
+    values (${sha256(code)}, ${settingsId}, ${verifierHash}, ${kind},
+      ${person}, ${kioskId}, now() + interval '60 seconds')`;
   return code;
 };
 

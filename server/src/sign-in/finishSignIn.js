@@ -1,7 +1,8 @@
 import { adminRefusal, outsiderRefusal } from './admission.js';
-import { claimAttempt, requireFreshSignIn, verifyAnswer } from './attempts.js';
+import { claimAttempt, verifyAnswer } from './attempts.js';
 import { CLIENTS, needsAdmin, needsFreshSignIn } from './clients.js';
 import { issueCode } from './codes.js';
+import { requireFreshSignIn } from './freshness.js';
 import { recordRefusal } from './recordRefusal.js';
 import { expired, failed, onRefusal } from './refusal.js';
 import { deadEnd, withParams } from './returnAddress.js';

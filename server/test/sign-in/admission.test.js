@@ -2,9 +2,9 @@ import { DAY } from '@sidelight/rules';
 import {
   adminRefusal,
   claimValues,
-  freshnessRefusal,
   outsiderRefusal,
 } from '../../src/sign-in/admission.js';
+import { freshnessRefusal } from '../../src/sign-in/freshness.js';
 import { certificateWarning } from '../../src/sign-in/settings/settingsStore.js';
 
 test.each([
@@ -56,16 +56,24 @@ test.each([
 });
 
 test.each([
-  [60_000, true],
+  [180_001, false],
+  [180_000, true],
   [-5000, true],
   [-5001, false],
   [NaN, false],
-])('a sign-in %d ms after the start is fresh: %s', (offset, isFresh) => {
-  const startedAt = new Date('2027-03-10T10:00:00Z');
-  expect(
-    !freshnessRefusal({ authenticatedAt: +startedAt + offset }, startedAt),
-  ).toBe(isFresh);
-});
+])(
+  'a minute on, a sign-in %d ms after the start is fresh: %s',
+  (offset, isFresh) => {
+    const startedAt = new Date('2027-03-10T10:00:00Z');
+    expect(
+      !freshnessRefusal(
+        { authenticatedAt: +startedAt + offset },
+        startedAt,
+        +startedAt + 60_000,
+      ),
+    ).toBe(isFresh);
+  },
+);
 
 test.each([
   ['rooms.example', true],

@@ -133,6 +133,17 @@ test('a provider that goes down after the password is reported as down', async (
   );
 });
 
+test.each(['token', 'me'])(
+  'a provider that limits requests to /%s is reported as down, not as refusing the admin',
+  async rateLimited => {
+    const tenant = await world.addTenant('oidc');
+    world.identity.setFaults({ rateLimited });
+    expect((await tenant.signInPage()).end.search).toBe(
+      '?error=provider_unavailable',
+    );
+  },
+);
+
 test('a tenant without sign-on says so', async () => {
   const tenant = await world.addTenant();
   expect((await tenant.signInPage()).end.search).toBe(

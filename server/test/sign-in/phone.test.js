@@ -118,9 +118,9 @@ test('five wrong codes end the request, even when they are sent together', async
   expect((await request.poll()).body.code).toBe('sign_in_failed');
 });
 
-test('a request expires after five minutes', async () => {
+test('a request expires after three minutes', async () => {
   const request = await ask();
-  await tenant.age('phone_approvals', 'expires_at', '5 minutes');
+  await tenant.age('phone_approvals', 'expires_at', '3 minutes');
   expect((await phone.call('GET', request.path)).body.status).toBe('expired');
   expect((await request.approve()).body.code).toBe('sign_in_expired');
   expect((await request.poll()).body.code).toBe('sign_in_expired');

@@ -217,39 +217,6 @@ describe('refuses', () => {
     );
   });
 
-  // Asks the provider for the time of its cookie's sign-in, but not for a password.
-  const withoutDemand = ({ url }) => ({
-    url: url.replace('&prompt=login', '').replace('max_age=0', 'max_age=86400'),
-  });
-
-  test('a passer-by who removes the demand for a password and rides the provider’s cookie', async () => {
-    const browser = createBrowser();
-    await browser.toEnd(tenant.startApp(), admin);
-    const step = await browser.next(tenant.startApp());
-    await tenant.age('sign_in_attempts', 'started_at', '-10 seconds');
-
-    await expectRefusal(
-      tenant,
-      'sign_in_stale',
-      /did not ask again/,
-      errorAfter(browser, withoutDemand(step)),
-    );
-  });
-
-  test('a passer-by who leaves a sign-in open until an admin has used the tablet', async () => {
-    const browser = createBrowser();
-    const parked = await browser.next(tenant.start({ client: 'console' }));
-    await tenant.age('sign_in_attempts', 'started_at', '5 minutes');
-    await browser.toEnd(tenant.startApp(), admin);
-
-    await expectRefusal(
-      tenant,
-      'sign_in_stale',
-      /later attempt/,
-      errorAfter(browser, withoutDemand(parked)),
-    );
-  });
-
   test('a deep link that the app did not ask for, and then its code for good', async () => {
     const { app, link } = await reachLink();
     await expectRefusal(
@@ -299,6 +266,68 @@ describe('refuses', () => {
       'sign_in_expired',
       /unknown/,
       async () => (await tenant.anonymous.post('/auth/token', body)).body.code,
+    );
+  });
+});
+
+describe('refuses a passer-by on the provider’s cookie, who began', () => {
+  let tenant;
+  let browser;
+  beforeEach(async () => {
+    tenant = await world.addTenant('oidc');
+    browser = createBrowser();
+  });
+
+  const begin = () => browser.next(tenant.start({ client: 'console' }));
+  const signInAdmin = () => browser.toEnd(tenant.startApp(), admin);
+
+  // Asks the provider for the time of its cookie's sign-in, but not for a password.
+  const expectStale = ({ url }, reason) =>
+    expectRefusal(
+      tenant,
+      'sign_in_stale',
+      reason,
+      errorAfter(browser, {
+        url: url.replace('&prompt=login&max_age=0', '&max_age=86400'),
+      }),
+    );
+
+  test('after the admin had left', async () => {
+    await signInAdmin();
+    const step = await begin();
+    await tenant.age('sign_in_attempts', 'started_at', '-10 seconds');
+    await expectStale(step, /did not ask again/);
+  });
+
+  test('long before the admin came', async () => {
+    const step = await begin();
+    await tenant.age('sign_in_attempts', 'started_at', '5 minutes');
+    await signInAdmin();
+    await expectStale(step, /another attempt/);
+  });
+
+  test('while the admin was at the tablet', async () => {
+    const step = await begin();
+    await signInAdmin();
+    await tenant.age('sign_in_attempts', 'answered_at', '10 seconds');
+    await expectStale(step, /another attempt/);
+  });
+
+  test('then too, and asks for the admin under another SAML name', async () => {
+    await tenant.configure(tenant.settingsFor('saml'));
+    const step = await begin();
+    const admins = await browser.next(tenant.startApp());
+    const authnInstant = new Date();
+    world.identity.setFaults({ saml: { authnInstant } });
+    await browser.toEnd(admins, admin);
+    await tenant.age('sign_in_attempts', 'answered_at', '10 seconds');
+    world.identity.setFaults({ saml: { authnInstant, nameId: 'pairwise' } });
+
+    await expectRefusal(
+      tenant,
+      'sign_in_stale',
+      /another attempt/,
+      errorAfter(browser, await browser.toAnswer(step, admin)),
     );
   });
 });

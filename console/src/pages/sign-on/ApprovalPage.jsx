@@ -1,22 +1,30 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
 import { useResource } from '../../api/hooks.js';
 import Loaded from '../../components/Loaded.jsx';
-import Message from '../../components/Message.jsx';
 import PublicPage from '../../components/PublicPage.jsx';
 import SignInPage from '../../components/SignInPage.jsx';
 import ApprovalForm from './ApprovalForm.jsx';
-
-const TONES = { approved: 'success', refused: 'info', expired: 'warning' };
+import ApprovalOutcome from './ApprovalOutcome.jsx';
 
 const ApprovalPage = () => {
   const { t } = useTranslation('sign-on');
   const path = `/auth/phone/${encodeURIComponent(useParams().id)}`;
   const query = useResource(path);
+  const [isSignedOut, setIsSignedOut] = useState(false);
   const outcome = status => (
-    <Message tone={TONES[status]}>{t(`approval.${status}`)}</Message>
+    <ApprovalOutcome status={status} onSignedOut={() => setIsSignedOut(true)} />
   );
 
+  if (isSignedOut) {
+    return (
+      <PublicPage
+        title={t('approval.signedOut')}
+        description={t('approval.close')}
+      />
+    );
+  }
   if (query.error?.status === 401) {
     return <SignInPage description={t('approval.signIn')} />;
   }

@@ -125,6 +125,11 @@ export const text = {
       'This request was refused, and the tablet is not signed in. To try again, get a new code on the tablet.',
     expired:
       'This request has expired. Get a new code on the tablet and scan it.',
+    stillSignedIn:
+      'This device stays signed in to the console as {{admin}} for 30 idle minutes. Sign out once you have finished at the last tablet.',
+    signOut: 'Sign out',
+    signedOut: 'You are signed out',
+    close: 'You can close this page.',
   },
   sessions: {
     title: 'Sessions',

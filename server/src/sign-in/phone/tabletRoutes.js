@@ -71,25 +71,18 @@ export const addTabletRoutes = (app, context) => {
       );
       const id = randomUUID();
       const userCode = newUserCode();
+      const codeHash = hashUserCode(context, tenant.id, id, userCode);
+      // As long as a tablet waits, so that no phone approves one that has given up.
       const [{ expiresAt }] = await db.transact(
         tx => tx`
           insert into phone_approvals
             (id, settings_id, kiosk_id, address, verifier_hash, user_code_hash, expires_at)
-          values (${id}, ${settings.id}, ${caller?.kioskId}, ${ip}, ${
-          body.codeChallenge
-        },
-            ${hashUserCode(
-              context,
-              tenant.id,
-              id,
-              userCode,
-            )}, now() + interval '5 minutes')
+          values (${id}, ${settings.id}, ${caller?.kioskId}, ${ip},
+            ${body.codeChallenge}, ${codeHash}, now() + interval '3 minutes')
           returning expires_at`,
       );
-      const url = `${tenantUrl(
-        context.settings,
-        tenant.slug,
-      )}/console/approve/${id}`;
+      const serverUrl = tenantUrl(context.settings, tenant.slug);
+      const url = `${serverUrl}/console/approve/${id}`;
       reply.code(201);
       return { id, url, userCode, expiresAt };
     },

@@ -4,8 +4,15 @@ import { onRefusal } from '../refusal.js';
 import { isGoogle, ourAddresses } from './addresses.js';
 import { discover } from './oidcDiscovery.js';
 import { refuseOidc } from './oidcErrors.js';
+import { ATTEMPT_LIFETIME_MS } from './times.js';
 
 export { inspect } from './oidcDiscovery.js';
+
+// Entra's tokens expire max_age after the password, so with 0 a slow second factor fails.
+const freshnessDemand = ({ msgraph_host: isEntra }) => ({
+  prompt: 'login',
+  max_age: String(isEntra ? ATTEMPT_LIFETIME_MS / 1000 : 0),
+});
 
 export const begin = async (connection, { state, fresh }) => {
   const configuration = await discover(connection);
@@ -16,9 +23,9 @@ export const begin = async (connection, { state, fresh }) => {
   };
   // Okta sends groups only under a scope of that name; others refuse a scope they do not list.
   const { adminClaim } = connection;
-  const offered = configuration.serverMetadata().scopes_supported ?? [];
+  const metadata = configuration.serverMetadata();
   const scopes = new Set(['openid', 'profile', 'email']);
-  if (offered.includes(adminClaim)) {
+  if (metadata.scopes_supported?.includes(adminClaim)) {
     scopes.add(adminClaim);
   }
   const url = client.buildAuthorizationUrl(configuration, {
@@ -29,7 +36,7 @@ export const begin = async (connection, { state, fresh }) => {
     code_challenge: await client.calculatePKCECodeChallenge(checks.verifier),
     code_challenge_method: 'S256',
     ...(isGoogle(connection.provider.issuer) && { prompt: 'select_account' }),
-    ...(fresh && { prompt: 'login', max_age: '0' }),
+    ...(fresh && freshnessDemand(metadata)),
   });
   return { url: url.href, checks };
 };

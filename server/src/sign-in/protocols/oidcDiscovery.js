@@ -3,8 +3,8 @@ import { failed, unavailable } from '../refusal.js';
 import { isSafePage } from './addresses.js';
 import { refuseOidc } from './oidcErrors.js';
 import { providerFetch } from './providerFetch.js';
+import { CLOCK_TOLERANCE_MS } from './times.js';
 
-const CLOCK_TOLERANCE_SECONDS = 120;
 const DISCOVERY_PATH = '/.well-known/openid-configuration';
 
 // Admins paste the issuer with or without a slash, or its discovery address.
@@ -49,7 +49,7 @@ export const discover = async ({ outbound, provider, clientSecret }) => {
     .discovery(
       address,
       provider.clientId,
-      { [client.clockTolerance]: CLOCK_TOLERANCE_SECONDS },
+      { [client.clockTolerance]: CLOCK_TOLERANCE_MS / 1000 },
       sendSecret(clientSecret),
       {
         [client.customFetch]: providerFetch(outbound),

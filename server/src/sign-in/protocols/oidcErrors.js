@@ -1,4 +1,4 @@
-import { failed, Refusal } from '../refusal.js';
+import { failed, Refusal, unavailable } from '../refusal.js';
 
 const BAD_CLIENT = 'The provider refused the client ID or secret.';
 const PROVIDER_ERRORS = {
@@ -32,6 +32,9 @@ export const refuseOidc = error => {
   const cause = error.cause instanceof Error ? error.cause : error;
   if (cause instanceof Refusal) {
     throw cause;
+  }
+  if ((error.status ?? error.cause?.status) === 429) {
+    throw unavailable('The provider is limiting requests.');
   }
   const code = error.error ?? error.cause?.[0]?.parameters?.error;
   throw code

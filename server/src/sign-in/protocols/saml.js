@@ -3,11 +3,10 @@ import { generateServiceProviderMetadata, SAML } from '@node-saml/node-saml';
 import { expired, failed } from '../refusal.js';
 import { ourAddresses } from './addresses.js';
 import { readAssertion } from './samlAssertion.js';
+import { CLOCK_TOLERANCE_MS } from './times.js';
 import { parseXml, select, selectText } from './xml.js';
 
 export { inspect, refresh } from './samlMetadata.js';
-
-const CLOCK_SKEW_MS = 120_000;
 
 // node-saml's messages can quote the response, so each is replaced by one of ours.
 const REASONS = [
@@ -68,7 +67,7 @@ const serviceProvider = ({ serverUrl, provider }, requestId, options) =>
     entryPoint: provider.signInUrl,
     idpIssuer: provider.issuer,
     idpCert: provider.certificates.map(({ pem }) => pem),
-    acceptedClockSkewMs: CLOCK_SKEW_MS,
+    acceptedClockSkewMs: CLOCK_TOLERANCE_MS,
     disableRequestedAuthnContext: true,
     generateUniqueId: () => requestId,
     validateInResponseTo: 'always',

@@ -15,16 +15,12 @@ export const createSetupLink = (context, tenant) =>
     await revokeCredentials(tx, tx`kind = 'setup'`);
     const [{ expiresAt }] = await tx`
       insert into setup_links (code_hash, expires_at)
-      values (${sha256(
-        code,
-      )}, now() + interval '72 hours') returning expires_at`;
+      values (${sha256(code)}, now() + interval '72 hours')
+      returning expires_at`;
     await audit(tx, OPERATOR, 'setupLink.created');
+    const serverUrl = tenantUrl(context.settings, tenant.slug);
     // Browsers do not send the fragment, so no proxy logs it.
-    const setupUrl = `${tenantUrl(
-      context.settings,
-      tenant.slug,
-    )}/console/setup#${code}`;
-    return { setupUrl, expiresAt };
+    return { setupUrl: `${serverUrl}/console/setup#${code}`, expiresAt };
   });
 
 export const addSetupRoute = app =>

@@ -1,9 +1,6 @@
 import { audit } from '../../audit/audit.js';
-import {
-  adminRefusal,
-  freshnessRefusal,
-  outsiderRefusal,
-} from '../admission.js';
+import { adminRefusal, outsiderRefusal } from '../admission.js';
+import { freshnessRefusal } from '../freshness.js';
 import { toPerson } from '../sessions.js';
 
 const SWITCH_ON = {
@@ -43,15 +40,14 @@ const freshness = ({ settings, startedAt }, identity) =>
 const profile = ({ protocol }, identity) => {
   const missing = ['name', 'email']
     .filter(field => !identity[field])
-    .map(field => SWITCH_ON[protocol][field]);
-  return missing.length === 0
+    .map(field => SWITCH_ON[protocol][field])
+    .join(' and ');
+  return missing === ''
     ? finding('profile', null, `${identity.name}, ${identity.email}`)
     : {
         check: 'profile',
         status: 'advice',
-        detail: `Switch on ${missing.join(
-          ' and ',
-        )} so that people can be recognised in Sidelight.`,
+        detail: `Switch on ${missing} so that people can be recognised in Sidelight.`,
       };
 };
 
