@@ -32,7 +32,10 @@ const CalendarsPage = () => {
           <Title order={2} fz={20} mt="xl" mb="md">
             {t('rooms.title')}
           </Title>
-          <LinkedRooms open={open} />
+          <LinkedRooms
+            hasRooms={accounts.items.some(({ roomCount }) => roomCount > 0)}
+            open={open}
+          />
         </>
       )}
       {dialog}

@@ -76,23 +76,26 @@ const ChooseRoomsDialog = ({ account, onClose }) => {
   return (
     <FormDialog
       title={t('choose.title')}
-      size="lg"
+      size="xl"
       form={form}
       onSubmit={save}
       onClose={onClose}
       submitLabel={t('choose.submit', { count: Object.keys(chosen).length })}
       success={count => t('choose.done', { count })}
     >
+      {sites.length > 1 && calendars.length > 0 && (
+        <NativeSelect
+          label={t('choose.site')}
+          data={[
+            { value: '', label: t('choose.pickSite') },
+            ...siteOptions(sites),
+          ]}
+          {...form.getInputProps('siteId')}
+        />
+      )}
       <Loaded query={offered.data ? rooms : offered}>{choices}</Loaded>
       {form.errors.chosen && (
         <Input.Error role="alert">{form.errors.chosen}</Input.Error>
-      )}
-      {needsSite && (
-        <NativeSelect
-          label={t('choose.site')}
-          data={['', ...siteOptions(sites)]}
-          {...form.getInputProps('siteId')}
-        />
       )}
     </FormDialog>
   );

@@ -25,7 +25,7 @@ const refetchInterval = ({ state }) =>
     ? 1000
     : 10_000;
 
-const LinkedRooms = ({ open }) => {
+const LinkedRooms = ({ hasRooms, open }) => {
   const { t } = useTranslation('calendars');
   const [search, setSearch] = useState();
   const [only, setOnly] = useState();
@@ -119,7 +119,7 @@ const LinkedRooms = ({ open }) => {
       label={t('rooms.title')}
       list={list}
       columns={columns}
-      toolbar={toolbar}
+      toolbar={(hasRooms || search || only) && toolbar}
       empty={search ? <NoMatch /> : nothing}
     />
   );

@@ -23,14 +23,13 @@ const RoomChoices = ({ calendars, rooms, showSites, chosen, onChange }) => {
   const isChosen = ({ resourceId }) => Object.hasOwn(chosen, resourceId);
   const taken = new Set(Object.values(chosen));
 
-  // A room of the same name is taken to be the same room.
+  // A room of the same name is taken to be the same room, unless there are two.
   const choose = (some, isOn) => {
     const next = { ...chosen };
-    const spare = new Map(
-      rooms
-        .filter(({ id }) => !taken.has(id))
-        .map(({ id, name }) => [name.toLowerCase(), id]),
-    );
+    const spare = new Map();
+    for (const { id, name } of rooms.filter(room => !taken.has(room.id))) {
+      spare.set(name.toLowerCase(), spare.has(name.toLowerCase()) ? '' : id);
+    }
     for (const { resourceId, name } of some) {
       if (isOn) {
         next[resourceId] ??= spare.get(name.toLowerCase()) ?? '';
@@ -69,7 +68,7 @@ const RoomChoices = ({ calendars, rooms, showSites, chosen, onChange }) => {
       {isChosen(calendar) && (
         <NativeSelect
           aria-label={t('choose.target', { name: calendar.name })}
-          w={220}
+          flex="0 1 20rem"
           ml={32}
           data={targets(calendar)}
           value={chosen[calendar.resourceId]}

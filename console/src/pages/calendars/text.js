@@ -62,6 +62,7 @@ export const text = {
     asNew: 'Add as a new room',
     linkTo: 'Link to {{name}}',
     site: 'Site for new rooms',
+    pickSite: 'Choose a site',
     required: 'Select at least one room.',
     submit_zero: 'Link rooms',
     submit_one: 'Link 1 room',
