@@ -8,6 +8,10 @@ const PROVIDER_ERRORS = {
   ],
   invalid_client: ['sign_in_failed', BAD_CLIENT],
   unauthorized_client: ['sign_in_failed', BAD_CLIENT],
+  invalid_scope: [
+    'sign_in_failed',
+    'The provider refused a scope. Allow the client openid, profile, email and any scope named like the admin claim.',
+  ],
   server_error: ['provider_unavailable', 'The provider reported a fault.'],
   temporarily_unavailable: [
     'provider_unavailable',

@@ -104,6 +104,7 @@ export const badAnswers = {
     ['no state', /no sign-in/, query({ state: '' })],
     ['a wrong code', /invalid_grant/, query({ code: 'another' })],
     ['a cancelled sign-in', /cancelled/, query({ error: 'access_denied' })],
+    ['a refused scope', /Allow the client/, query({ error: 'invalid_scope' })],
     ['an expired token', /"exp"/, idToken({ exp: epoch(minutesAgo(10)) })],
     [
       'a stale sign-in',
