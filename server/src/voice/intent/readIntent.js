@@ -1,3 +1,4 @@
+import { isAmount, readLength } from './readLength.js';
 import { tokenise } from './tokenise.js';
 
 export const COMMANDS = ['bookNow', 'checkIn', 'extend', 'end', 'findRoom'];
@@ -8,30 +9,6 @@ const UNKNOWN = { intent: 'unknown', durationMin: null };
 const TIMED = ['bookNow', 'extend', 'findRoom'];
 // French "pour 15 heures" is a time of day, not a length.
 const LONGEST_MINUTES = 240;
-
-/** Minutes; null if no length was spoken; NaN if the numbers are something else. */
-const readDuration = (tokens, intent) => {
-  const [first, second, third] = tokens.map(token => token.value);
-  switch (tokens.map(token => token.kind).join(' ')) {
-    case '':
-      return null;
-    case 'unit':
-      return first > 1 ? first : NaN;
-    case 'number':
-      // "Book for ten" may be a time of day or a head count.
-      return intent === 'extend' || [30, 45, 60].includes(first) ? first : NaN;
-    case 'number unit':
-      return first * second;
-    case 'unit number':
-    case 'unit number unit':
-      return first === 60 && (third ?? 1) === 1 ? 60 + second : NaN;
-    case 'number unit number':
-    case 'number unit number unit':
-      return (first - 1) * 60 + readDuration(tokens.slice(1), intent);
-    default:
-      return NaN;
-  }
-};
 
 const readCommand = (kinds, isTimed) => {
   const said = COMMANDS.filter(command => kinds.has(command));
@@ -57,14 +34,11 @@ export const readIntent = (transcript, language) => {
   }
   const tokens = tokenise(transcript, language) ?? [];
   const kinds = new Set(tokens.map(token => token.kind));
-  const amounts = tokens.filter(({ kind }) =>
-    ['number', 'unit'].includes(kind),
-  );
-  const intent = readCommand(kinds, amounts.length > 0);
+  const intent = readCommand(kinds, tokens.some(isAmount));
   if (!intent || kinds.has('lookalikes')) {
     return UNKNOWN;
   }
-  const durationMin = readDuration(amounts, intent);
+  const durationMin = readLength(tokens, intent);
   const fits =
     durationMin === null ||
     (TIMED.includes(intent) &&
