@@ -76,6 +76,6 @@ test('a Google key can be pasted as it stands in the key file', async ({
   await page.getByLabel('Private key').fill(JSON.stringify(account.privateKey));
   await button(page, 'Test and save').click();
   await expect(
-    page.getByText(`${account.userEmail} is connected.`),
+    page.getByRole('dialog', { name: 'Choose rooms' }),
   ).toBeVisible();
 });

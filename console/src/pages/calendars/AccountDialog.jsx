@@ -45,7 +45,7 @@ const AccountDialog = ({ account, ...props }) => {
       form={form}
       onSubmit={save}
       submitLabel={t('form.submit')}
-      success={({ name }) => t('form.saved', { name })}
+      success={account && t('form.saved')}
       {...props}
     >
       {!account && (

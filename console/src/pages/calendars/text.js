@@ -27,7 +27,7 @@ export const text = {
     provider: 'Provider',
     edit: 'Update credentials',
     submit: 'Test and save',
-    saved: '{{name}} is connected.',
+    saved: 'The new credentials work and are saved.',
     secretHint: 'Stored encrypted and never shown again.',
     help: {
       microsoft:
