@@ -7,8 +7,6 @@ export const sendRecording = (api, audio, signal) => {
   return api.post('/voice', form, {
     signal,
     timeout: TIMEOUT_MS,
-    // Android refuses a form body under axios's default type, and adds the boundary itself.
-    headers: { 'Content-Type': 'multipart/form-data' },
     accepts: body => typeof body?.intent === 'string',
   });
 };

@@ -3,6 +3,7 @@ import { AppText, EmptyState, Pill } from '../../../components/common';
 import { useCountdown } from '../../../hooks/useCountdown';
 import { useFormat } from '../../../hooks/useFormat';
 import { returnHome } from '../../../navigation/navigationRef';
+import { dotted } from '../../../utils/dotted';
 
 const SHOWN_SECONDS = 8;
 
@@ -21,7 +22,7 @@ const ScanResult = ({ outcome: { status, code, data }, onScanAgain }) => {
         icon="check-bold"
         tone="free"
         title={t('confirmed')}
-        message={`${data.deskName} · ${format.place(data)}`}
+        message={dotted(data.deskName, format.place(data))}
         actions={[done]}
       >
         {countdown}

@@ -1,5 +1,6 @@
 import { AppText } from '../../../components/common';
 import { useMeetingWords } from '../../../hooks/useMeetingWords';
+import { dotted } from '../../../utils/dotted';
 
 /** The times that the room will be held for, and the meeting meant, if there is one. */
 const PlanFacts = ({ plan: { meeting, ...times } }) => {
@@ -7,7 +8,7 @@ const PlanFacts = ({ plan: { meeting, ...times } }) => {
 
   return (
     <AppText numberOfLines={1}>
-      {meeting ? `${words.times} · ${words.title}` : words.times}
+      {dotted(words.times, meeting && words.title)}
     </AppText>
   );
 };
