@@ -28,11 +28,13 @@ export const settingsInput = is.object(
   },
 );
 
+let validate;
+
 /** Holds an operator's file to the schema that the route uses. */
 export const checkSettingsShape = input => {
   const { schemaController, schemaErrorFormatter } = validationOptions;
-  const compile = schemaController.compilersFactory.buildValidator({});
-  const validate = compile({ schema: settingsInput, httpPart: 'body' });
+  const { buildValidator } = schemaController.compilersFactory;
+  validate ??= buildValidator({})({ schema: settingsInput, httpPart: 'body' });
   if (!validate(input)) {
     throw schemaErrorFormatter(validate.errors, 'file');
   }
