@@ -1,11 +1,7 @@
 import { logins } from '../../dev/identity/logins.js';
-import { setSignOn } from '../../server/src/sign-in/operator.js';
-import { logIn, signInAt } from '../support/signIn.js';
+import { connectProvider, logIn, signInAt } from '../support/signIn.js';
 import { expect, expectAccessible } from '../support/test.js';
 import { button, rows, test } from './support.js';
-
-const addProvider = ({ context, identity }, tenant) =>
-  setSignOn(context, tenant, identity.oidcSettings(tenant.serverUrl));
 
 const signInLink = page => page.getByRole('link', { name: /^Sign in with/ });
 
@@ -19,8 +15,8 @@ test('one browser is signed in to two tenants, and they stay apart', async ({
   const otherPage = await context.newPage();
   const harbour = await tenant.addRoom({ name: 'Harbour' });
   await other.addRoom({ name: 'Orchard' });
-  await addProvider(stack, tenant);
-  await addProvider(stack, other);
+  await connectProvider(stack, tenant);
+  await connectProvider(stack, other);
 
   await signInAt(page, `${tenant.serverUrl}/console/rooms`, logins.employee);
   await expect(page.getByRole('alert')).toContainText('Admin role required');
@@ -67,9 +63,15 @@ test('an unreachable server, an unknown page and an unknown tenant are named', a
   stack,
   visit,
 }) => {
-  await page.route('**/rooms?*', route => route.abort());
+  await page.route('**/{rooms,sites}?*', route => route.abort());
   await visit('/rooms');
   await expect(page.getByRole('alert')).toContainText('not reachable');
+  // Without the sites, a new room must not fall to the first of them unasked.
+  await button(page, 'Add room').click();
+  await expect(page.getByLabel('Site')).toHaveAccessibleDescription(
+    /not reachable/,
+  );
+  await button(page, 'Cancel').click();
   await page.unrouteAll();
   await button(page, 'Try again').click();
   await expect(page.getByText('No rooms yet')).toBeVisible();

@@ -1,7 +1,7 @@
 import { notifications } from '@mantine/notifications';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import i18next from 'i18next';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { api, getAll } from './client.js';
 import { queryClient, SESSION_PATH } from './queryClient.js';
 
@@ -21,11 +21,8 @@ export const useTenant = () => useResource('/tenant', {}, RARELY_CHANGES);
 
 export const useSession = () => useResource(SESSION_PATH, {}, RARELY_CHANGES);
 
-/** One page of a list at a time, for <DataTable>. New `params` start again. */
-export const useList = (path, params = {}, options = {}) => {
-  const filter = JSON.stringify([path, params]);
-  const [trail, setTrail] = useState({ filter, cursors: [] });
-  const cursors = trail.filter === filter ? trail.cursors : [];
+/** The page of a list that `cursors` lead to, for <DataTable>. */
+export const usePage = (path, params, { cursors, onTurn, ...options }) => {
   const query = useResource(
     path,
     { limit: PAGE_SIZE, ...params, cursor: cursors.at(-1) },
@@ -33,14 +30,17 @@ export const useList = (path, params = {}, options = {}) => {
   );
   const { items = [], nextCursor } = query.data ?? {};
   const settled = query.isSuccess && !query.isPlaceholderData;
-  const previous = () => setTrail({ filter, cursors: cursors.slice(0, -1) });
-  const next = () =>
-    settled && setTrail({ filter, cursors: [...cursors, nextCursor] });
+  const previous = () => onTurn(cursors.slice(0, -1));
+  const next = () => settled && onTurn([...cursors, nextCursor]);
 
   // Deleting the last row of a later page leads back to the one before it.
-  if (settled && items.length === 0 && cursors.length > 0) {
-    previous();
-  }
+  const emptiedPage = settled && items.length === 0 ? cursors.length : 0;
+  const goBack = useEffectEvent(previous);
+  useEffect(() => {
+    if (emptiedPage) {
+      goBack();
+    }
+  }, [emptiedPage]);
 
   return {
     query,
@@ -49,6 +49,17 @@ export const useList = (path, params = {}, options = {}) => {
     previous: cursors.length > 0 ? previous : undefined,
     next: nextCursor ? next : undefined,
   };
+};
+
+/** One page of a list at a time. New `params` start again. */
+export const useList = (path, params = {}, options = {}) => {
+  const filter = JSON.stringify([path, params]);
+  const [trail, setTrail] = useState({ filter, cursors: [] });
+  return usePage(path, params, {
+    cursors: trail.filter === filter ? trail.cursors : [],
+    onTurn: cursors => setTrail({ filter, cursors }),
+    ...options,
+  });
 };
 
 /** Every item of a list, as an array: for pickers. */

@@ -1,7 +1,9 @@
 import { Button, Text } from '@mantine/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../api/hooks.js';
 import Dialog from './Dialog.jsx';
+import Message from './Message.jsx';
 
 /**
  * Asks before `onConfirm({ force })` does what cannot be undone. With
@@ -19,18 +21,29 @@ const ConfirmDialog = ({
 }) => {
   const { t } = useTranslation();
   const action = useAction(onConfirm, { success, inlineError: true });
-  const force = Boolean(forceLabel) && action.error?.code === 'in_use';
+  const [warning, setWarning] = useState(null);
+  const force = Boolean(warning);
+  const onError = error => {
+    if (forceLabel && error.code === 'in_use') {
+      setWarning(error);
+    }
+  };
 
   const confirm = event => {
     // The second half of a double click must not answer the second question.
     if (event.detail < 2) {
-      action.mutate({ force }, { onSuccess: () => onClose() });
+      action.mutate({ force }, { onSuccess: () => onClose(), onError });
     }
   };
 
   const buttons = (
     <>
-      <Button variant="default" onClick={onClose} data-autofocus>
+      <Button
+        variant="default"
+        disabled={action.isPending}
+        onClick={onClose}
+        data-autofocus
+      >
         {cancelLabel ?? t('cancel')}
       </Button>
       <Button color="red" loading={action.isPending} onClick={confirm}>
@@ -41,8 +54,8 @@ const ConfirmDialog = ({
 
   return (
     <Dialog
-      error={action.error}
-      errorTone={force ? 'warning' : 'error'}
+      busy={action.isPending}
+      error={action.error !== warning && action.error}
       title={title}
       onClose={onClose}
       buttons={buttons}
@@ -50,6 +63,11 @@ const ConfirmDialog = ({
       <Text component="div" size="sm">
         {children}
       </Text>
+      {warning && (
+        <Message tone="warning" role="alert">
+          {warning.message}
+        </Message>
+      )}
     </Dialog>
   );
 };

@@ -10,6 +10,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import classes from './DataTable.module.css';
 import Loaded from './Loaded.jsx';
+import Loading from './Loading.jsx';
 
 const Paging = ({ list, onTurn }) => {
   const { t } = useTranslation();
@@ -43,10 +44,15 @@ const DataTable = ({ label, list, columns, empty, toolbar }) => {
   const { t } = useTranslation();
   const card = useRef(null);
   const lead = columns.find(column => column.title);
+  // While another page or search loads, the last rows stay, faded. The last
+  // "nothing here" would be untrue.
+  const isBusy = list.query.isPlaceholderData;
+  const nothing = isBusy ? <Loading /> : empty;
 
   const table = (
     <Table
       aria-label={label}
+      aria-busy={isBusy}
       className={classes.table}
       borderColor="var(--hairline)"
       horizontalSpacing="sm"
@@ -93,7 +99,7 @@ const DataTable = ({ label, list, columns, empty, toolbar }) => {
         </Group>
       )}
       <Loaded query={list.query}>
-        {() => (list.items.length > 0 ? table : empty)}
+        {() => (list.items.length > 0 ? table : nothing)}
       </Loaded>
       {(list.previous || list.next) && (
         <Paging list={list} onTurn={() => card.current.scrollIntoView()} />

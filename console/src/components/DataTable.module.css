@@ -14,6 +14,11 @@
   border-top: 1px solid var(--hairline);
 }
 
+.table[aria-busy='true'] tbody {
+  opacity: 0.45;
+  transition: opacity 150ms 250ms;
+}
+
 .table th {
   color: var(--mantine-color-dimmed);
   font-size: 0.8125rem;

@@ -56,6 +56,7 @@ const FormDialog = ({
 
   return (
     <Dialog
+      busy={save.isPending}
       error={save.error}
       onClose={leave}
       buttons={asking ? question : buttons}

@@ -1,7 +1,8 @@
-import { Button, Skeleton, Stack } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { mdiCloudAlertOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import Empty from './Empty.jsx';
+import Loading from './Loading.jsx';
 import Message from './Message.jsx';
 
 /** Draws `children(data)`, or the query's loading or error state. */
@@ -29,19 +30,15 @@ const Loaded = ({ query, children }) => {
         title={t('failure.load')}
         description={query.error.message}
       >
-        <Button variant="default" onClick={() => query.refetch()}>
-          {t('retry')}
-        </Button>
+        {query.error.status !== 404 && (
+          <Button variant="default" onClick={() => query.refetch()}>
+            {t('retry')}
+          </Button>
+        )}
       </Empty>
     );
   }
-  return (
-    <Stack role="status" aria-label={t('loading')} p="lg" gap="lg">
-      {['40%', '100%', '90%', '70%'].map(width => (
-        <Skeleton key={width} width={width} height={20} />
-      ))}
-    </Stack>
-  );
+  return <Loading />;
 };
 
 export default Loaded;

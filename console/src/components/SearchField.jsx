@@ -2,13 +2,25 @@ import { TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import { mdiMagnify } from '@mdi/js';
 import { MAX_LENGTH } from '@sidelight/rules';
+import { useEffect, useRef } from 'react';
 import Icon from './Icon.jsx';
 
-/** Calls `onSearch` when typing pauses, with undefined once it is empty. */
-const SearchField = ({ label, onSearch, ...props }) => {
+/**
+ * Calls `onSearch` when typing pauses, with undefined once it is empty. `value`
+ * is for a search that can also change elsewhere.
+ */
+const SearchField = ({ label, value = '', onSearch, ...props }) => {
   const search = useDebouncedCallback(onSearch, 200);
+  const input = useRef(null);
+  useEffect(() => {
+    if (input.current !== document.activeElement) {
+      input.current.value = value;
+    }
+  }, [value]);
+
   return (
     <TextInput
+      ref={input}
       type="search"
       aria-label={label}
       placeholder={label}

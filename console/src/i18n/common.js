@@ -63,7 +63,12 @@ export const common = {
     unreadable: '{{file}} could not be read',
     preview: 'Preview',
     previewOf: 'This is a preview of {{file}}. Nothing has changed yet.',
-    nothingIn: 'There is nothing to import in {{file}}.',
+    nothingIn: 'Everything in {{file}} is already here.',
+    unknownSites_one:
+      'The file names a site that you do not have. Add it, or correct the file.',
+    unknownSites_other:
+      'The file names {{count, number}} sites that you do not have. Add them, or correct the file.',
+    addSite: 'Add {{name}}',
     ignored_one: 'The column {{columns, list}} is not imported.',
     ignored_other: 'The columns {{columns, list}} are not imported.',
     name: 'Name',

@@ -22,6 +22,7 @@
 body {
   background: var(--ground);
   font-weight: 600;
+  text-wrap: pretty;
 }
 
 time {
@@ -45,6 +46,10 @@ time {
 
 .mantine-EmptyState-title {
   font-weight: 800;
+}
+
+.mantine-EmptyState-description {
+  text-wrap: balance;
 }
 
 /* A focused field clears the dialog's fixed title and buttons. */

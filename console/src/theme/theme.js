@@ -1,4 +1,5 @@
 import { createTheme } from '@mantine/core';
+import { filterOptions } from '../utils/filterOptions.js';
 
 const fontFamily = 'Manrope, system-ui, sans-serif';
 const shades = list => list.split(' ');
@@ -44,7 +45,12 @@ export const theme = createTheme({
       inputWrapperOrder: ['label', 'input', 'error', 'description'],
     }),
     Menu: defaults({ position: 'bottom-end', shadow: 'md' }),
-    Select: defaults({ allowDeselect: false, checkIconPosition: 'right' }),
+    Select: defaults({
+      allowDeselect: false,
+      checkIconPosition: 'right',
+      filter: filterOptions,
+      comboboxProps: { keepMounted: false, shadow: 'md' },
+    }),
   },
 });
 

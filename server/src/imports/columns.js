@@ -3,7 +3,16 @@
 import { MAX_LENGTH, RANGE } from '@sidelight/rules';
 
 const DAMAGED = /[\uFFFD\p{Cc}]/u;
-const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
+const FORMULA_ERROR = /^(#(N\/A|NV|[\p{Lu}/0]+[!?])|(Err|Fehler):\d{3})$/u;
+
+// Spreadsheets turn room numbers such as 3.10 and 3-10 into dates.
+const ENGLISH_MONTH = '(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
+const GERMAN_MONTH = '(Jan|Feb|Mrz|Mär|Apr|Mai|Jun|Jul|Aug|Sep|Okt|Nov|Dez)';
+const DATES = [
+  new RegExp(`^(\\d\\d?-${ENGLISH_MONTH}|${ENGLISH_MONTH}-\\d\\d)$`),
+  new RegExp(`^(\\d\\d\\. ${GERMAN_MONTH}|${GERMAN_MONTH} \\d\\d)$`),
+  /^\d\d?[./]\d\d?[./]20\d\d$/,
+];
 
 export const text = max => cell => {
   if (DAMAGED.test(cell)) {
@@ -11,6 +20,11 @@ export const text = max => cell => {
   }
   if (FORMULA_ERROR.test(cell)) {
     return { expected: "text, not a formula's error" };
+  }
+  if (DATES.some(date => date.test(cell))) {
+    return {
+      expected: 'text, not a date. Format the column as text and type it again',
+    };
   }
   return [...cell].length > max
     ? { expected: `${max} characters or fewer` }
@@ -45,22 +59,27 @@ export const yesOrNo = cell =>
     ? { value: YES.test(cell) }
     : { expected: 'yes or no' };
 
-/** Name, site, floor and zone: what every `thing` in a site has. */
-export const placeColumns = thing => [
+/** Name, site, floor and zone. `nouns` are what the thing may be called. */
+export const placeColumns = (...nouns) => [
   {
     field: 'name',
-    headings: ['Name', `${thing} name`, 'Display name', thing],
+    headings: [
+      'Name',
+      ...nouns.map(noun => `${noun} name`),
+      'Display name',
+      ...nouns,
+    ],
     required: true,
     read: text(MAX_LENGTH.name),
   },
   {
     field: 'site',
-    headings: ['Site', 'Site name'],
+    headings: ['Site', 'Site name', 'Standort'],
     read: text(MAX_LENGTH.name),
   },
   {
     field: 'floor',
-    headings: ['Floor', 'Level'],
+    headings: ['Floor', 'Level', 'Etage', 'Stockwerk'],
     required: true,
     read: wholeNumber(RANGE.floor),
   },

@@ -12,6 +12,7 @@ const listOf = items => ({ type: 'array', items });
 const planSchema = is.object({
   counts: is.object(Object.fromEntries(OUTCOMES.map(one => [one, is.integer]))),
   ignoredColumns: listOf(is.string),
+  unknownSites: listOf(is.string),
   rows: listOf(
     is.object({
       row: is.integer,

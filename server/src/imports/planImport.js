@@ -66,6 +66,7 @@ export const planImport = ({ rows, columns, sites, existing }) => {
     existing.map(one => [`${one.siteId} ${one.name.toLowerCase()}`, one]),
   );
   const firstRows = new Map();
+  const unknownSites = new Map();
 
   const planRow = source => {
     const { row, cells } = source;
@@ -77,11 +78,12 @@ export const planImport = ({ rows, columns, sites, existing }) => {
     if (!site) {
       problems.push(
         cells.site
-          ? `There is no site named "${excerpt(
-              cells.site,
-            )}". Add it under Sites first.`
+          ? `There is no site named "${excerpt(cells.site)}".`
           : 'Name its site in a column headed "Site".',
       );
+      if (siteName && !unknownSites.has(nameKey(siteName))) {
+        unknownSites.set(nameKey(siteName), siteName);
+      }
     } else if (firstRows.has(key)) {
       problems.push(`Row ${firstRows.get(key)} has the same name and site.`);
     } else if (key) {
@@ -119,6 +121,7 @@ export const planImport = ({ rows, columns, sites, existing }) => {
     planned.filter(one => one.outcome === outcome).length;
   return {
     rows: planned,
+    unknownSites: [...unknownSites.values()],
     counts: Object.fromEntries(OUTCOMES.map(one => [one, count(one)])),
   };
 };

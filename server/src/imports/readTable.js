@@ -15,7 +15,11 @@ export const tidy = cell =>
     .trim()
     .normalize();
 
-const spelling = heading => heading.toLowerCase().replace(/[^\p{L}\d#]/gu, '');
+const spelling = heading =>
+  heading
+    .normalize()
+    .toLowerCase()
+    .replace(/[^\p{L}\d#]/gu, '');
 
 const quoted = columns =>
   new Intl.ListFormat('en-GB').format(

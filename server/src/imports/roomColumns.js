@@ -2,10 +2,10 @@ import { RANGE } from '@sidelight/rules';
 import { placeColumns, wholeNumber, yesOrNo } from './columns.js';
 
 export const roomColumns = [
-  ...placeColumns('room'),
+  ...placeColumns('room', 'Raum'),
   {
     field: 'capacity',
-    headings: ['Capacity', 'Seats'],
+    headings: ['Capacity', 'Seats', 'Kapazität', 'Plätze'],
     required: true,
     read: wholeNumber(RANGE.capacity),
   },

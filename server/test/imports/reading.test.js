@@ -31,6 +31,10 @@ test.each([
   ['mixed line ends', PLAIN.replace('\n', '\r\n').replace('8\n', '8\r')],
   ['other letter case', PLAIN.replace(HEAD, 'NAME,floor,cApAcItY')],
   ['other headings', PLAIN.replace(HEAD, 'room_name,Level,Seats')],
+  [
+    'German headings',
+    PLAIN.replace(HEAD, 'Raum,Etage,Plätze'.normalize('NFD')),
+  ],
   ['spaces around cells', PLAIN.replaceAll(',', '\u00A0, ')],
   ['empty rows', `\n,,\n${PLAIN.replaceAll('\n', '\n\n , ,\n')}`],
   ['empty columns', PLAIN.replace(/.+/g, ',$&,,')],
@@ -77,7 +81,12 @@ test.each([
   ['A,3,8,,,east', 'more cells than there are headings'],
   ['Z\uFFFDrich,3,8', 'a character in it is damaged'],
   ['\u001B[32mA,3,8', 'a character in it is damaged'],
-  ['#REF!,3,8', "not a formula's error"],
+  ...['#REF!', '#N/A', '#NV', '#ÜBERLAUF!', 'Err:502', 'Fehler:502'].map(
+    name => [`${name},3,8`, "not a formula's error"],
+  ),
+  ...['03. Okt', 'Mrz 15', '10-Mar', 'Mar-15', '03.10.2027', '3/10/2027'].map(
+    name => [`${name},3,8`, 'not a date'],
+  ),
   [`${'A'.repeat(101)},3,8`, 'must be 100 characters or fewer.'],
   ['HARBOUR,3,8', 'Row 3 has the same name and site.'],
 ])('names the problem in %s by its row', (line, problem) => {
@@ -102,6 +111,23 @@ test.each(['1,200', '1.200', '1\u202F200', '1’200', '１２００'])(
     );
   },
 );
+
+test.each(['3.10', '1.02.10', '3-10', '#4', 'Mar 12', 'May'])(
+  'takes %s for a name',
+  name => {
+    expect(read(`${HEAD}\n${name},0,4`).rows[0].values.name).toBe(name);
+  },
+);
+
+test('lists each unknown site once', () => {
+  const rows = ['Annex', 'head OFFICE', 'ANNEX', '#REF!', 'Dock'].map(
+    (site, index) => `Room ${index},1,2,${site}`,
+  );
+  expect(read([`${HEAD},Site`, ...rows].join('\n')).unknownSites).toEqual([
+    'Annex',
+    'Dock',
+  ]);
+});
 
 test('a name with autocorrected punctuation is the same room', () => {
   const room = { siteId: 'hq', name: "Chef's table - rear" };

@@ -1,15 +1,18 @@
 import { Button, FileButton, Text } from '@mantine/core';
 import { IMPORT_LIMITS } from '@sidelight/rules';
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/client.js';
 import { useAction } from '../../api/hooks.js';
+import SiteDialog from '../../pages/sites/SiteDialog.jsx';
 import Dialog from '../Dialog.jsx';
+import Loading from '../Loading.jsx';
 import MainButton from '../MainButton.jsx';
 import Message from '../Message.jsx';
 import ImportFormat from './ImportFormat.jsx';
 import ImportPreview from './ImportPreview.jsx';
+import UnknownSites from './UnknownSites.jsx';
 
 const upload = (path, bytes, params) =>
   api.post(path, bytes, {
@@ -21,6 +24,7 @@ const upload = (path, bytes, params) =>
 const ImportDialog = ({ path, title, example, onClose }) => {
   const { t } = useTranslation();
   const forgetFile = useRef(null);
+  const [newSite, setNewSite] = useState(null);
 
   const preview = useMutation({
     mutationFn: async file => {
@@ -48,9 +52,21 @@ const ImportDialog = ({ path, title, example, onClose }) => {
     forgetFile.current();
   };
 
+  if (newSite) {
+    return (
+      <SiteDialog
+        name={newSite}
+        onClose={() => {
+          setNewSite(null);
+          preview.mutate(new File([bytes], preview.variables.name));
+        }}
+      />
+    );
+  }
+
   const buttons = (
     <>
-      <Button variant="default" onClick={onClose}>
+      <Button variant="default" disabled={confirm.isPending} onClick={onClose}>
         {t('cancel')}
       </Button>
       <FileButton
@@ -63,6 +79,7 @@ const ImportDialog = ({ path, title, example, onClose }) => {
             variant={count > 0 ? 'default' : 'gradient'}
             loading={preview.isPending}
             {...props}
+            disabled={confirm.isPending}
           >
             {t(preview.isIdle ? 'csv.choose' : 'csv.chooseAgain')}
           </Button>
@@ -84,24 +101,33 @@ const ImportDialog = ({ path, title, example, onClose }) => {
 
   return (
     <Dialog
+      busy={confirm.isPending}
       error={confirm.error}
       title={title}
       size="xl"
       onClose={onClose}
       buttons={buttons}
     >
-      {plan ? (
+      {plan && (
         <>
           <Text size="sm" c="dimmed">
-            {t(count > 0 ? 'csv.previewOf' : 'csv.nothingIn', {
-              file: preview.variables.name,
-            })}
+            {t(
+              plan.counts.unchanged < plan.rows.length
+                ? 'csv.previewOf'
+                : 'csv.nothingIn',
+              {
+                file: preview.variables.name,
+              },
+            )}
           </Text>
+          {plan.unknownSites.length > 0 && !confirm.isPending && (
+            <UnknownSites names={plan.unknownSites} onAdd={setNewSite} />
+          )}
           <ImportPreview plan={plan} />
         </>
-      ) : (
-        <ImportFormat example={example} />
       )}
+      {preview.isPending && <Loading />}
+      {!plan && !preview.isPending && <ImportFormat example={example} />}
       {preview.isError && (
         <Message
           tone="error"

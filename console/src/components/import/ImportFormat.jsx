@@ -6,11 +6,9 @@ import { useAll } from '../../api/hooks.js';
 const ImportFormat = ({ example }) => {
   const { t } = useTranslation();
   const sites = useAll('/sites').data ?? [];
-  const required = {
-    ...example.required,
-    ...(sites.length > 1 && { Site: sites[0].name }),
-  };
-  const row = { ...required, ...example.optional };
+  const site = { Site: sites[0]?.name };
+  const required = { ...example.required, ...(sites.length > 1 && site) };
+  const row = { ...required, ...site, ...example.optional };
 
   return (
     <>

@@ -5,7 +5,7 @@ import DataTable from '../DataTable.jsx';
 import Message from '../Message.jsx';
 import TwoLines from '../TwoLines.jsx';
 
-const PAGE_SIZE = 6;
+const PAGE_SIZE = 50;
 
 // In the order they are listed: what needs attention first.
 const OUTCOMES = {

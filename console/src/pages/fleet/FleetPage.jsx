@@ -1,9 +1,8 @@
 import { Badge, Group, Text } from '@mantine/core';
 import { useSet } from '@mantine/hooks';
 import { mdiPlus, mdiTablet } from '@mdi/js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useList } from '../../api/hooks.js';
+import { useFilteredList } from '../../api/useFilteredList.js';
 import { useLive } from '../../api/useLive.js';
 import DataTable from '../../components/DataTable.jsx';
 import Dialog from '../../components/Dialog.jsx';
@@ -20,10 +19,10 @@ import SelectionBar from './SelectionBar.jsx';
 
 const FleetPage = () => {
   const { t } = useTranslation('fleet');
-  const [search, setSearch] = useState();
   const [dialog, open] = useDialog();
   const selected = useSet();
-  const list = useList('/kiosks', { search });
+  const list = useFilteredList('/kiosks', ['search']);
+  const { search } = list.filter;
   const live = useLive('/kiosks', ({ type, data }) => {
     if (type === 'kiosk.removed') {
       selected.delete(data.id);
@@ -35,7 +34,11 @@ const FleetPage = () => {
 
   const toolbar = (
     <>
-      <SearchField label={t('search')} onSearch={setSearch} />
+      <SearchField
+        label={t('search')}
+        value={search}
+        onSearch={text => list.setFilter({ search: text })}
+      />
       <Group gap="sm" ml={{ sm: 'auto' }}>
         {total > 0 && (
           <>

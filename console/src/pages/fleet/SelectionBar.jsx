@@ -8,15 +8,19 @@ import KioskSettingsDialog from './KioskSettingsDialog.jsx';
 const SelectionBar = ({ selected, search, list, open }) => {
   const { t } = useTranslation('fleet');
   const selectAll = useAction(async () => {
-    const kiosks = await getAll('/kiosks', { params: { search } });
+    const kiosks = await getAll('/kiosks', {
+      params: { search, order: 'name' },
+    });
+    selected.clear();
     kiosks.forEach(({ id }) => selected.add(id));
   });
   const total = list.query.data?.total;
-  const hasMore =
-    selected.size < total &&
-    (list.next ||
-      list.previous ||
-      list.items.some(({ id }) => !selected.has(id)));
+  const isOnePage = !list.next && !list.previous;
+  const isExactlyAll = search
+    ? isOnePage &&
+      selected.size === list.items.length &&
+      list.items.every(({ id }) => selected.has(id))
+    : selected.size === total;
   const changeSettings = () =>
     open(KioskSettingsDialog, {
       ids: [...selected],
@@ -41,7 +45,7 @@ const SelectionBar = ({ selected, search, list, open }) => {
         <Text size="sm" fw={700} px="xs">
           {t('select.count', { count: selected.size })}
         </Text>
-        {hasMore && (
+        {!isExactlyAll && (
           <Button
             variant="default"
             loading={selectAll.isPending}

@@ -1,29 +1,20 @@
-import {
-  NativeSelect,
-  NumberInput,
-  SimpleGrid,
-  Switch,
-  TextInput,
-} from '@mantine/core';
+import { NumberInput, SimpleGrid, Switch, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { DEFAULT_RELEASE_MINUTES, MAX_LENGTH, RANGE } from '@sidelight/rules';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/client.js';
-import { useAll } from '../../api/hooks.js';
 import FormDialog from '../../components/FormDialog.jsx';
 import {
   optionalText,
-  requiredChoice,
   requiredText,
   wholeNumber,
 } from '../../utils/validation.js';
-import { siteOptions } from '../sites/siteOptions.js';
+import { useSiteField } from '../sites/useSiteField.jsx';
 
 /** Edits `room`, or adds one, at first to `siteId`. */
 const RoomDialog = ({ room, siteId, onClose }) => {
   const { t } = useTranslation('rooms');
-  const sites = useAll('/sites').data ?? [];
-  const hasChoice = sites.length > 1;
+  const siteField = useSiteField();
 
   const form = useForm({
     initialValues: {
@@ -37,7 +28,7 @@ const RoomDialog = ({ room, siteId, onClose }) => {
     },
     validate: {
       name: requiredText(MAX_LENGTH.name),
-      siteId: value => (hasChoice ? requiredChoice(value) : null),
+      siteId: siteField.validate,
       floor: wholeNumber(RANGE.floor),
       capacity: wholeNumber(RANGE.capacity),
       zone: optionalText(MAX_LENGTH.zone),
@@ -84,16 +75,7 @@ const RoomDialog = ({ room, siteId, onClose }) => {
         label={t('fields.name')}
         {...form.getInputProps('name')}
       />
-      {hasChoice && (
-        <NativeSelect
-          label={t('fields.site')}
-          data={[
-            { value: '', label: '', disabled: true },
-            ...siteOptions(sites),
-          ]}
-          {...form.getInputProps('siteId')}
-        />
-      )}
+      {siteField.draw(form)}
       <SimpleGrid cols={2}>
         {numberField('floor')}
         {numberField('capacity')}

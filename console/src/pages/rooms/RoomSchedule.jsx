@@ -14,9 +14,14 @@ import { formatDay, formatZone, isDate } from '../../utils/time.js';
 import { useNow } from '../../utils/useNow.js';
 import CancelBookingDialog from './CancelBookingDialog.jsx';
 import DayPicker from './DayPicker.jsx';
-import { timesOf, titleOf } from './describe.js';
+import { statusOf, timesOf, titleOf } from './describe.js';
 
-const STATUS_COLORS = { scheduled: 'blue', checkedIn: 'green' };
+const STATUS_COLORS = {
+  scheduled: 'blue',
+  awaited: 'yellow',
+  running: 'green',
+  checkedIn: 'green',
+};
 
 const RoomSchedule = ({ room }) => {
   const { t } = useTranslation('rooms');
@@ -50,13 +55,15 @@ const RoomSchedule = ({ room }) => {
     },
     {
       title: t('day.status'),
-      render: ({ id, status, isPrivate }) => (
+      render: booking => (
         <Group gap={6}>
-          <Badge color={STATUS_COLORS[status] ?? 'gray'}>
-            {t(`day.statuses.${status}`)}
+          <Badge color={STATUS_COLORS[statusOf(booking, now)] ?? 'gray'}>
+            {t(`day.statuses.${statusOf(booking, now)}`)}
           </Badge>
-          {isPrivate && <Badge color="gray">{t('day.private')}</Badge>}
-          {clashing.has(id) && <Badge color="yellow">{t('day.clash')}</Badge>}
+          {booking.isPrivate && <Badge color="gray">{t('day.private')}</Badge>}
+          {clashing.has(booking.id) && (
+            <Badge color="yellow">{t('day.clash')}</Badge>
+          )}
         </Group>
       ),
     },

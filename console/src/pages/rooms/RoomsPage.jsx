@@ -6,10 +6,10 @@ import {
   mdiPlus,
   mdiTrashCanOutline,
 } from '@mdi/js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
-import { useAll, useList } from '../../api/hooks.js';
+import { useAll } from '../../api/hooks.js';
+import { useFilteredList } from '../../api/useFilteredList.js';
 import DataTable from '../../components/DataTable.jsx';
 import Empty from '../../components/Empty.jsx';
 import ImportButton from '../../components/import/ImportButton.jsx';
@@ -34,11 +34,10 @@ const IMPORT_EXAMPLE = {
 const RoomsPage = () => {
   const { t } = useTranslation('rooms');
   const navigate = useNavigate();
-  const [search, setSearch] = useState();
-  const [siteId, setSiteId] = useState();
   const [dialog, open] = useDialog();
   const sites = useAll('/sites').data ?? [];
-  const list = useList('/rooms', { search, siteId });
+  const list = useFilteredList('/rooms', ['search', 'siteId']);
+  const { search, siteId } = list.filter;
   const total = sites
     .filter(site => !siteId || site.id === siteId)
     .reduce((sum, site) => sum + site.roomCount, 0);
@@ -95,12 +94,17 @@ const RoomsPage = () => {
 
   const toolbar = (
     <>
-      <SearchField label={t('search')} onSearch={setSearch} />
+      <SearchField
+        label={t('search')}
+        value={search}
+        onSearch={text => list.setFilter({ search: text })}
+      />
       {sites.length > 1 && (
         <NativeSelect
           aria-label={t('fields.site')}
           data={[{ value: '', label: t('allSites') }, ...siteOptions(sites)]}
-          onChange={event => setSiteId(event.target.value || undefined)}
+          value={siteId ?? ''}
+          onChange={event => list.setFilter({ siteId: event.target.value })}
           maw={240}
         />
       )}
@@ -114,7 +118,7 @@ const RoomsPage = () => {
   const noRooms = (
     <Empty
       icon={mdiDoor}
-      title={t('empty.title')}
+      title={t(siteId ? 'empty.atSite' : 'empty.title')}
       description={t('empty.body')}
     />
   );

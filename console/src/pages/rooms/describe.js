@@ -24,3 +24,17 @@ export const timesOf = (booking, date, timezone) => {
     )
     .join(' – ');
 };
+
+/** A booking's status as of `now`: the stored one does not follow the clock. */
+export const statusOf = (booking, now) => {
+  if (booking.status === 'released') {
+    return 'released';
+  }
+  if (toMs(booking.end) <= now) {
+    return 'ended';
+  }
+  if (booking.status === 'scheduled' && toMs(booking.start) <= now) {
+    return booking.releaseAt ? 'awaited' : 'running';
+  }
+  return booking.status;
+};

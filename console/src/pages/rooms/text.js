@@ -31,6 +31,7 @@ export const text = {
   },
   empty: {
     title: 'No rooms yet',
+    atSite: 'No rooms at this site yet',
     body: 'Add a room, import a spreadsheet, or bring them in under Calendars. Then pair a tablet with each.',
   },
   remove: {
@@ -61,6 +62,8 @@ export const text = {
       'Bookings from the tablet, the calendar and the API appear here as they are made.',
     statuses: {
       scheduled: 'Scheduled',
+      running: 'In progress',
+      awaited: 'Waiting for check-in',
       checkedIn: 'Checked in',
       ended: 'Ended',
       released: 'Released',

@@ -1,23 +1,20 @@
 import { Select, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { MAX_LENGTH } from '@sidelight/rules';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/client.js';
 import FormDialog from '../../components/FormDialog.jsx';
 import Message from '../../components/Message.jsx';
-import { formatZone } from '../../utils/time.js';
 import { requiredChoice, requiredText } from '../../utils/validation.js';
+import { zoneOptions } from './zoneOptions.js';
 
-// The browser's list has one name for each zone, which may not be the site's.
-const zoneOptions = (current = 'UTC') =>
-  [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC', current])]
-    .sort()
-    .map(value => ({ value, label: formatZone(value) }));
-
-const SiteDialog = ({ site, onClose }) => {
+/** Edits `site`, or adds one, at first called `name`. */
+const SiteDialog = ({ site, name = site?.name ?? '', onClose }) => {
   const { t } = useTranslation('sites');
+  const [zones] = useState(() => zoneOptions(site?.timezone));
   const form = useForm({
-    initialValues: { name: site?.name ?? '', timezone: site?.timezone ?? null },
+    initialValues: { name, timezone: site?.timezone ?? null },
     validate: { name: requiredText(MAX_LENGTH.name), timezone: requiredChoice },
     transformValues: values => ({ ...values, name: values.name.trim() }),
   });
@@ -32,7 +29,7 @@ const SiteDialog = ({ site, onClose }) => {
           : api.post('/sites', values)
       }
       onClose={onClose}
-      success={({ name }) => t('saved', { name })}
+      success={saved => t('saved', { name: saved.name })}
     >
       <TextInput
         data-autofocus
@@ -43,7 +40,7 @@ const SiteDialog = ({ site, onClose }) => {
         label={t('timezone')}
         placeholder={t('timezonePlaceholder')}
         nothingFoundMessage={t('noZone')}
-        data={zoneOptions(site?.timezone)}
+        data={zones}
         searchable
         {...form.getInputProps('timezone')}
       />

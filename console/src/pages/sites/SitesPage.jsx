@@ -1,5 +1,7 @@
+import { Anchor } from '@mantine/core';
 import { mdiPencilOutline, mdiPlus, mdiTrashCanOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
 import { api } from '../../api/client.js';
 import { useList } from '../../api/hooks.js';
 import ConfirmDialog from '../../components/ConfirmDialog.jsx';
@@ -45,7 +47,14 @@ const SitesPage = () => {
     { title: t('name'), render: site => <TwoLines>{site.name}</TwoLines> },
     { title: t('timezone'), render: site => formatZone(site.timezone) },
     { title: t('localTime'), render: site => formatTime(now, site.timezone) },
-    { title: t('rooms'), render: site => site.roomCount },
+    {
+      title: t('rooms'),
+      render: ({ id, roomCount: count }) => (
+        <Anchor component={Link} to={`/rooms?siteId=${id}`} inherit c="blue.9">
+          {t('rooms:total', { count })}
+        </Anchor>
+      ),
+    },
     { render: site => <RowMenu name={site.name} items={menu(site)} /> },
   ];
 

@@ -17,8 +17,8 @@ export const text = {
   saved: '{{name}} is saved.',
   name: 'Name',
   timezone: 'Time zone',
-  timezonePlaceholder: 'Search for a city',
-  noZone: 'No such zone. Try the nearest large city.',
+  timezonePlaceholder: 'Search for a city or zone',
+  noZone: 'No such zone. Try the capital, or a name such as “Pacific”.',
   zoneChange:
     'Existing bookings keep their moment in time, so tablets will show them at other clock times.',
   localTime: 'Local time',
