@@ -3,6 +3,16 @@ create function name_order(name text) returns text
 language sql immutable
 return regexp_replace(regexp_replace(lower(name), '\d+', '00000\&', 'g'), '0*(\d{6,})', '\1', 'g');
 
+create function without_accents(words text) returns text
+language sql immutable
+return lower(regexp_replace(normalize(words, nfd), '[\u0300-\u036f]', '', 'g'));
+
+-- Whether `words` contain every word of `search`, whatever the case and accents.
+create function matches(search text, words text) returns boolean
+language sql immutable
+return search = '' or without_accents(words) like all (string_to_array(
+  '%' || regexp_replace(regexp_replace(without_accents(search), '[\\%_]', '\\\&', 'g'), '\s+', '% %', 'g') || '%', ' '));
+
 create table sites (
   tenant_id uuid not null default current_tenant() references tenants on delete cascade,
   id uuid not null default gen_random_uuid(),

@@ -8,7 +8,7 @@ const DETAILS = {
   check_in_closed: 'Check-in for this meeting has closed.',
   not_running: 'The meeting is not running.',
   past_midnight: 'A meeting cannot be extended past 23:59.',
-  invalid: `A kiosk's booking starts within ${TAP_TOLERANCE_MINUTES} minutes of the tap and lasts ${LONGEST_MINUTES} minutes at most.`,
+  invalid: `A tablet's booking starts within ${TAP_TOLERANCE_MINUTES} minutes of the tap and lasts ${LONGEST_MINUTES} minutes at most.`,
 };
 
 /** The booking from a rule's answer, or its refusal thrown as a Problem. */

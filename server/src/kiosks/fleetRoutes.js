@@ -26,7 +26,7 @@ const listFleet = async ({ db, caller, query }, now) => {
     throw forbidden('This session may only pair one tablet.');
   }
   const after = readCursor(query, 3);
-  const search = query.search?.trim() ?? '';
+  const { search = '' } = query;
   const [rows, [counts]] = await db.read(sql => [
     sql`
       select * from (
@@ -36,7 +36,7 @@ const listFleet = async ({ db, caller, query }, now) => {
           when last_diagnostic_at > ${new Date(now - DAY)} then 2
           else 3 end as rank
         from (${selectKiosks(sql, sql`select * from kiosks`)}) fleet
-        where strpos(lower(concat_ws(' ', room_name, site_name, app_version)), lower(${search})) > 0
+        where matches(${search}, concat_ws(' ', room_name, site_name, app_version))
       ) ranked
       where ${!after} or (rank, name_order(room_name), id)
         > (${after?.[0]}::text::int, name_order(${after?.[1]}), ${
@@ -109,9 +109,9 @@ export const addFleetRoutes = (app, { clock }) => {
           changes,
         );
         if (items.length < ids.length) {
-          throw notFound('kiosk');
+          throw notFound('tablet');
         }
-        const target = counted(items.length, 'kiosk');
+        const target = counted(items.length, 'tablet');
         await audit(tx, request, 'kiosk.changed', target, request.body);
         return { items, nextCursor: null };
       }),
@@ -134,7 +134,7 @@ export const addFleetRoutes = (app, { clock }) => {
       const { id } = request.params;
       found(
         await request.db.read(sql => sql`select from kiosks where id = ${id}`),
-        'kiosk',
+        'tablet',
       );
       return pageByNewest(
         request,

@@ -45,7 +45,7 @@ const recordHeartbeat = async (tx, kioskId, report, now) => {
           then '{}' else former_room_ids end
       where id = ${kioskId}`,
   );
-  return found(kiosks, 'kiosk');
+  return found(kiosks, 'tablet');
 };
 
 export const addHeartbeatRoute = (app, { clock }) => {

@@ -39,7 +39,7 @@ export const addKioskRoutes = (app, { clock, settings }) => {
     sql`select id, name, default_language from tenants`,
   ];
   const toConfiguration = ([kiosks, [room], [tenant]]) => ({
-    ...found(kiosks, 'kiosk'),
+    ...found(kiosks, 'tablet'),
     room,
     tenant,
     speechAvailable: Boolean(settings.speechUrl),
@@ -116,7 +116,7 @@ export const addKioskRoutes = (app, { clock, settings }) => {
         }
         const { id, roomName } = found(
           await reconfigureKiosks(tx, tx`id = ${params.id}`, body, clock.now()),
-          'kiosk',
+          'tablet',
         );
         await audit(tx, request, 'kiosk.changed', roomName, {
           kioskId: id,
@@ -139,7 +139,7 @@ export const addKioskRoutes = (app, { clock, settings }) => {
       await request.db.transact(async tx => {
         const { id, roomName } = found(
           await unpairKiosks(tx, tx`id = ${request.params.id}`),
-          'kiosk',
+          'tablet',
         );
         await audit(tx, request, 'kiosk.unpaired', roomName, { kioskId: id });
       });

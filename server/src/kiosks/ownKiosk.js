@@ -6,6 +6,6 @@ export const onlyOwnKiosk = async ({ caller, params }) => {
     ['kiosk', 'tabletAdmin'].includes(caller.kind) &&
     caller.kioskId !== params.id.toLowerCase()
   ) {
-    throw notFound('kiosk');
+    throw notFound('tablet');
   }
 };

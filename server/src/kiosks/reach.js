@@ -24,7 +24,7 @@ export const mayBook = forKiosk(
 /** Takes a row that selected one of the conditions `as in_reach`. */
 export const requireReach = row => {
   if (!row.inReach) {
-    throw forbidden('This kiosk may not use that room.');
+    throw forbidden('This tablet may not use that room.');
   }
   return row;
 };

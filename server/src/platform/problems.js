@@ -28,7 +28,7 @@ export const found = (rows, thing) => {
 
 const ACCESS_REFUSALS = {
   unauthorized: [401, 'The credential is missing, unknown or expired.'],
-  device_revoked: [401, 'This kiosk has been unpaired.'],
+  device_revoked: [401, 'This tablet has been unpaired.'],
   tenant_suspended: [503, 'This organisation is suspended.'],
 };
 

@@ -12,7 +12,7 @@ const selectComing = (tx, room, now) => tx`
 
 const requireUnused = (room, use) => {
   const parts = [
-    use.kiosks > 0 && counted(use.kiosks, 'kiosk'),
+    use.kiosks > 0 && counted(use.kiosks, 'tablet'),
     use.futureBookings > 0 && counted(use.futureBookings, 'future booking'),
   ].filter(Boolean);
   if (parts.length > 0) {

@@ -50,7 +50,7 @@ export const addRoomRoutes = (app, { clock }) => {
           select *, (select count(*)::int from kiosks where room_id = r.id) as kiosk_count
           from (${selectRooms(sql)}) r
           where (${!siteId} or site_id = ${siteId})
-            and strpos(lower(concat_ws(' ', name, zone, site_name)), lower(${search.trim()})) > 0`,
+            and matches(${search}, concat_ws(' ', name, zone, site_name))`,
       );
     },
   });

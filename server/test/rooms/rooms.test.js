@@ -20,12 +20,27 @@ test('names and zones are checked', async () => {
   expect(refusal(await api.post('/sites', site))).toBe('400 invalid');
 });
 
+test.each([
+  ['', ['Harbour', 'Zürich 2', 'Zürich 10']],
+  ['ZURICH', ['Zürich 2', 'Zürich 10']],
+  [' office  harb ', ['Harbour']],
+  ['_', []],
+  ['\\', []],
+])('a search for "%s" finds %j', async (search, names) => {
+  await office.tenant.addRoom({ name: 'Zürich 10' });
+  await office.tenant.addRoom({ name: 'Zürich 2' });
+  const { items } = await office.tenant.api.ok.get(
+    `/rooms?${new URLSearchParams({ search })}`,
+  );
+  expect(items.map(room => room.name)).toEqual(names);
+});
+
 test('deleting a room in use says so first', async () => {
   const { tenant, room, kiosk } = office;
   await office.book('12:00', '13:00');
   expect((await tenant.api.delete(`/rooms/${room.id}`)).body).toMatchObject({
     code: 'in_use',
-    detail: 'Harbour has 1 kiosk and 1 future booking.',
+    detail: 'Harbour has 1 tablet and 1 future booking.',
   });
   expect(refusal(await tenant.api.delete(`/sites/${room.siteId}`))).toBe(
     '409 in_use',
