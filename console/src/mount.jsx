@@ -26,7 +26,8 @@ export const mount = (page, text) => {
         forceColorScheme="light"
         getStyleNonce={() => nonce}
       >
-        <Notifications position="bottom-right" limit={3} />
+        {/* Clear of a list's Next button, and under any dialog. */}
+        <Notifications position="bottom-center" zIndex={150} limit={3} />
         <QueryClientProvider client={queryClient}>{page}</QueryClientProvider>
       </MantineProvider>
     </StrictMode>,

@@ -18,7 +18,7 @@ export const text = {
   name: 'Name',
   timezone: 'Time zone',
   timezonePlaceholder: 'Search for a city or zone',
-  noZone: 'No such zone. Try the capital, or a name such as “Pacific”.',
+  noZone: 'No such zone. Try the capital, or a name such as “Pacific Time”.',
   zoneChange:
     'Existing bookings keep their moment in time, so tablets will show them at other clock times.',
   localTime: 'Local time',

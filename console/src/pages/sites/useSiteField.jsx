@@ -21,7 +21,7 @@ export const useSiteField = () => {
   return {
     validate: value => (isAsked ? requiredChoice(value) : null),
     draw: form =>
-      isAsked && (
+      (isPending ? form.errors.siteId : isAsked) && (
         <NativeSelect
           label={t('fields.site')}
           data={[blank, ...siteOptions(sites)]}

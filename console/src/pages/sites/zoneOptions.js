@@ -5,7 +5,7 @@ const everydayName = timeZone =>
     .formatToParts()
     .find(({ type }) => type === 'timeZoneName').value;
 
-/** Most cities have no zone of their own, so "Pacific" or "India" finds one too. */
+/** Most cities have no zone of their own, so "Pacific Time" finds one too. */
 export const zoneOptions = (current = 'UTC') => {
   const known = Intl.supportedValuesOf('timeZone');
   // The browser's list has one name for each zone, which may not be the site's.
