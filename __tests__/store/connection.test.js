@@ -99,6 +99,21 @@ describe('the heartbeat', () => {
     ]);
   });
 
+  test('reports a rejection and an empty queue only once they are on disk', async () => {
+    const tablet = await startKiosk();
+    const { storage } = tablet.device;
+    const { setItem } = storage;
+    storage.setItem = (...item) =>
+      new Promise(resolve => setTimeout(() => resolve(setItem(...item)), 100));
+    tablet.backend.switches.forceConflict = true;
+    tablet.book(15);
+    await pass(150);
+    expect(tablet.state().queue).toEqual([]);
+    expect(tablet.tenant.diagnostics.size).toBe(0);
+    await pass(100);
+    expect(tablet.tenant.diagnostics.size).toBe(1);
+  });
+
   test('finds the server even if the system says there is no network', async () => {
     const tablet = await startKiosk();
     tablet.device.test.reportNetwork(false);

@@ -12,7 +12,7 @@ import { createTask } from './task';
 
 /** Reports every minute, and sooner after a failure, to find the way back. */
 export const createHeartbeat = (context, { onAnswer, onFailure }) => {
-  const { device, api, getState, dispatch, signal } = context;
+  const { device, api, persistence, getState, dispatch, signal } = context;
   let failures = 0;
 
   const forget = diagnostics => {
@@ -25,6 +25,8 @@ export const createHeartbeat = (context, { onAnswer, onFailure }) => {
     const batteryPct = await device.info.batteryPct().catch(() => null);
     const { pairing, queue, diagnostics: waiting, sync } = getState();
     const diagnostics = waiting.slice(0, MAX_DIAGNOSTICS_PER_HEARTBEAT);
+    // The server is told nothing that a power cut could still undo.
+    await persistence.flush();
     const sentAt = device.clock.now();
     const answer = await sendHeartbeat(api, pairing.config.id, {
       batteryPct,
