@@ -96,7 +96,9 @@ test('Back returns to a search, and deleting a room in use says so first', async
 
   const dialog = await rowAction(page, 'Harbour', 'Delete');
   await button(dialog, 'Delete').click();
-  await expect(dialog).toContainText(/Harbour has 1 \w+ and 1 future booking/);
+  await expect(dialog).toContainText(
+    'Harbour has 1 tablet and 1 future booking',
+  );
   expect((await tenant.api.get(`/rooms/${room.id}`)).status).toBe(200);
 
   // Escape while it waits must not hide that it failed.

@@ -50,6 +50,20 @@ test.each([
   ]);
 });
 
+test('reads what LibreOffice saves with German formats', () => {
+  const file = `"Räume, Stand ""2027""; alle";;;;
+;;;;
+Name;Floor;Capacity;Check-in;"Release after
+(minutes)"
+"Säntis; 55"" TV, Süd";-1,00;1.200;WAHR;5
+3.10;3;8,00;FALSCH;
+`;
+  expect(read(file).rows.map(row => Object.values(row.values))).toEqual([
+    ['Säntis; 55" TV, Süd', -1, 1200, true, 5, 'hq'],
+    ['3.10', 3, 8, false, 'hq'],
+  ]);
+});
+
 test.each([
   ['Windows-1252', Buffer.from(PLAIN, 'latin1'), /not UTF-8/],
   ['UTF-16', Buffer.from(`\uFEFF${PLAIN}`, 'utf16le'), /not UTF-8/],

@@ -1,3 +1,8 @@
+import { execFile } from 'node:child_process';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { IMPORT_LIMITS } from '@sidelight/rules';
 import { lockRoom } from '../../src/rooms/roomQueries.js';
 import { startServer } from '../support/server.js';
@@ -136,4 +141,29 @@ test.each([
 ])('a body that is %s is refused', async (_, body, type, status) => {
   expect(await send('', body, type)).toMatchObject({ status });
   expect(await roomsOf(tenant)).toEqual([]);
+});
+
+test('the example in docs/console.md works as written', async () => {
+  const page = await readFile(
+    new URL('../../../docs/console.md', import.meta.url),
+    'utf8',
+  );
+  const block = language => page.split('```' + language)[1].split('```')[0];
+  const cwd = await mkdtemp(join(tmpdir(), 'sidelight-'));
+  await writeFile(join(cwd, 'rooms.csv'), block('csv'));
+
+  const { stdout } = await promisify(execFile)('sh', ['-ec', block('sh')], {
+    cwd,
+    env: {
+      PATH: process.env.PATH,
+      SERVER: tenant.serverUrl,
+      KEY: tenant.api.token,
+    },
+  }).finally(() => rm(cwd, { recursive: true }));
+
+  expect(stdout.match(/"create":2/g)).toHaveLength(2);
+  expect(await roomsOf(tenant)).toMatchObject([
+    { name: 'Harbour', checkInRequired: true },
+    { name: 'Orchard, large', floor: -1 },
+  ]);
 });
