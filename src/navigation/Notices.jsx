@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Notifier, NotifierRoot } from 'react-native-notifier';
 import Notice from '../components/common/Notice';
 import { noticeRaised } from '../components/common/notices';
+import { useStrayLinks } from '../hooks/useStrayLinks';
 import { useSyncNotices } from '../hooks/useSyncNotices';
 
 const withNotice = (waiting, notice) =>
@@ -21,6 +22,7 @@ const Notices = () => {
     [],
   );
   useSyncNotices();
+  useStrayLinks();
 
   useEffect(() => {
     if (first) {

@@ -101,6 +101,8 @@ const BookNowScreen = ({ navigation }) => {
         returnKeyType="done"
         autoComplete="off"
         selectTextOnFocus
+        // Its Share and Web search would lead out of the kiosk.
+        contextMenuHidden
       />
     </Screen>
   );
