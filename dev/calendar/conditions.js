@@ -11,6 +11,8 @@ export const createConditions = () => {
     latencyMs: 0,
     pageSize: Infinity,
     emptyPages: false,
+    /** The requests that Google allows one user. */
+    quota: Infinity,
     onRequest: () => {},
 
     /**

@@ -17,7 +17,8 @@ const ERRORS = {
   409: ['duplicate', 'The requested identifier already exists.'],
   410: ['deleted', 'Resource has been deleted'],
   412: ['conditionNotMet', 'Precondition Failed'],
-  429: ['rateLimitExceeded', 'Rate Limit Exceeded'],
+  429: ['rateLimitExceeded', 'Rate Limit Exceeded', 'usageLimits'],
+  500: ['backendError', 'Backend Error'],
 };
 
 let keys;
@@ -32,9 +33,9 @@ export const googleAccount = () => {
   };
 };
 
-const refuse = (reply, code) => {
-  const [reason, message] = ERRORS[code] ?? ['backendError', 'Backend Error'];
-  const errors = [{ domain: 'global', reason, message }];
+const refuse = (reply, code, error = ERRORS[code] ?? ERRORS[500]) => {
+  const [reason, message, domain = 'global'] = error;
+  const errors = [{ domain, reason, message }];
   return reply.code(code).send({ error: { code, message, errors } });
 };
 
@@ -107,6 +108,14 @@ const isGone = ({ state }) => ['cancelled', 'deleted'].includes(state);
 
 const apis = async (api, { store, conditions }) => {
   applyConditions(api, { store, conditions }, refuse);
+
+  const used = new Map();
+  api.addHook('preHandler', async ({ query: { quotaUser } }, reply) => {
+    used.set(quotaUser, (used.get(quotaUser) ?? 0) + 1);
+    if (used.get(quotaUser) > conditions.quota) {
+      return refuse(reply, 403, ERRORS[429]);
+    }
+  });
 
   const listing = (kind, all, { pageToken = 0, maxResults = 250 }, show) => {
     const page = pageOf(all, Number(pageToken), maxResults, conditions);

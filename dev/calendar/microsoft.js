@@ -25,7 +25,15 @@ const refuse = (reply, status) => {
   return reply.code(status).send({ error: { code, message } });
 };
 
-const etagOf = event => `W/"${event.version}"`;
+// Occurrences are stored in their series, so a change to one changes them all.
+const etagOf = ({ seriesId, version }, room) => {
+  const versions = seriesId
+    ? [...room.events.values()]
+        .filter(event => event.seriesId === seriesId)
+        .map(event => event.version)
+    : [version];
+  return `W/"${versions.join('.')}"`;
+};
 
 const toGraph = (event, room) => {
   const time = value => ({
@@ -36,7 +44,7 @@ const toGraph = (event, room) => {
   });
   const answer = event.state === 'declined' ? 'declined' : 'accepted';
   return {
-    '@odata.etag': etagOf(event),
+    '@odata.etag': etagOf(event, room),
     id: event.id,
     type: event.seriesId ? 'occurrence' : 'singleInstance',
     seriesMasterId: event.seriesId ?? null,
@@ -50,6 +58,7 @@ const toGraph = (event, room) => {
     showAs: event.state === 'free' ? 'free' : 'busy',
     sensitivity: event.isPrivate ? 'private' : 'normal',
     responseStatus: { response: event.byRoom ? 'organizer' : answer },
+    responseRequested: !event.wantsNoAnswer,
     organizer: {
       emailAddress: event.byRoom
         ? { name: room.resourceId, address: room.resourceId }
@@ -114,18 +123,21 @@ const graph = async (api, { store, conditions }) => {
 
   api.post('/users/:resourceId/events', async ({ room, body }, reply) => {
     const { transactionId } = body;
+    const madeFrom = JSON.stringify(body);
+    const earlier = [...room.events.values()].find(
+      event =>
+        transactionId &&
+        event.transactionId === transactionId &&
+        event.state !== 'deleted',
+    );
+    // Only an exact repeat gets the first answer.
+    if (earlier && earlier.madeFrom !== madeFrom) {
+      return refuse(reply, 400);
+    }
+    const fields = { ...fromGraph(body), transactionId, madeFrom };
     const id =
-      [...room.events.values()].find(
-        event =>
-          transactionId &&
-          event.transactionId === transactionId &&
-          event.state !== 'deleted',
-      )?.id ??
-      store.addEvent(room.resourceId, {
-        ...fromGraph(body),
-        transactionId,
-        byRoom: true,
-      });
+      earlier?.id ??
+      store.addEvent(room.resourceId, { ...fields, byRoom: true });
     return reply.code(201).send(toGraph(room.events.get(id), room));
   });
 
@@ -136,7 +148,7 @@ const graph = async (api, { store, conditions }) => {
       if (!event || event.state === 'deleted') {
         return refuse(reply, 404);
       }
-      if ((headers['if-match'] ?? etagOf(event)) !== etagOf(event)) {
+      if (headers['if-match'] && headers['if-match'] !== etagOf(event, room)) {
         return refuse(reply, 412);
       }
       const change = fields =>
@@ -155,7 +167,8 @@ const graph = async (api, { store, conditions }) => {
     return reply.code(204).send();
   });
   onEvent('post', '/decline', ({ event, body, change }, reply) => {
-    if (event.byRoom) {
+    const isAllowed = body.sendResponse ? !event.wantsNoAnswer : !body.comment;
+    if (event.byRoom || !isAllowed) {
       return refuse(reply, 400);
     }
     change({ state: 'declined', comment: body.comment });

@@ -11,7 +11,7 @@ const isoTimes = fields => ({
  * Room calendars in neither vendor's terms. An event is one occurrence:
  * { title, start, end, organiserName, isAllDay, isPrivate, joinUrl, location,
  *   description, seriesId, byRoom (the room is its organiser), guests,
- *   state: 'busy' | 'free' | 'declined' | 'cancelled' | 'deleted' }.
+ *   wantsNoAnswer, state: 'busy' | 'free' | 'declined' | 'cancelled' | 'deleted' }.
  */
 export const createStore = () => {
   const rooms = new Map();

@@ -64,7 +64,7 @@ const through = conditions => async (url, init) => {
   return loseReply ? Promise.reject(new Error('No reply.')) : response;
 };
 
-providerContract({ test, expect }, async () => {
+const open = async () => {
   const { url, put } = await radicale.addCalendar();
   const conditions = createConditions();
   const connect = account =>
@@ -84,7 +84,32 @@ providerContract({ test, expect }, async () => {
     },
     change: ({ uid, event }, fields) =>
       put(uid, linesOf({ ...event, ...fields })),
+    put,
   };
+};
+
+providerContract({ test, expect }, open);
+
+const WEEK = { from: Date.parse('2027-03-01'), to: Date.parse('2027-03-08') };
+
+test('an occurrence is freed in a zone that Radicale does not know', async () => {
+  const { provider, room, put } = await open();
+  await put('daily', [
+    'DTSTART;TZID="(UTC+01:00) Amsterdam, Berlin":20270302T100000',
+    'DURATION:PT1H',
+    'RRULE:FREQ=DAILY;COUNT=2',
+  ]);
+  const [first, { id }] = (await provider.read(room, WEEK)).events;
+  await provider.free(room, first);
+  expect((await provider.read(room, WEEK)).events).toMatchObject([{ id }]);
+});
+
+test("the account's own folder is not read as an empty calendar", async () => {
+  const { provider, room } = await open();
+  const resourceId = new URL('..', room.resourceId).href;
+  await expect(provider.read({ ...room, resourceId }, WEEK)).rejects.toThrow(
+    /is not a calendar/,
+  );
 });
 
 test('check 3 reaches Radicale, and changes there reach the door', async ({

@@ -48,7 +48,7 @@ create table calendar_links (
   "end" timestamptz(3) not null,
   -- The end Sidelight gave the room's copy of someone else's meeting.
   written_end timestamptz(3),
-  -- Set from Sidelight's creating the event until a read shows it.
+  -- When Sidelight created or freed the event, which a read may not show at once.
   unseen_since timestamptz(3),
   -- withdrawn: its going cancelled the booking. freed: the room was given up first.
   absence text check (absence in ('withdrawn', 'freed')),

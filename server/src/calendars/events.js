@@ -4,8 +4,8 @@ import { MAX_EVENTS } from './limits.js';
 
 // Every provider reads a window into `{ events, problems }`.
 //   event:   one occurrence that holds the room: { id, bookingId, start, end,
-//            isAllDay, title, organiserName, isPrivate, joinUrl, raw }.
-//            `bookingId` is set when Sidelight made it.
+//            isAllDay, isRecurring, title, organiserName, isPrivate, joinUrl,
+//            raw }. `bookingId` is set when Sidelight made it.
 //   problem: { id, message } for an event or series that could not be read.
 //            A series' occurrences have the ids `ID#…`.
 

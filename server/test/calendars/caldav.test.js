@@ -7,13 +7,29 @@ const WINDOW = { from: Date.parse('2027-03-02'), to: Date.parse('2027-03-03') };
 const threads = createCaldavThreads();
 afterAll(threads.close);
 
-const read = (answer, resourceId = `${SERVER}/atlas%40rooms.example/main`) =>
+const connect = answerTo =>
   createProvider(
     { provider: 'caldav', url: SERVER, username: 'rooms', password: 'secret' },
     {
-      outbound: { fetch: async () => new Response(answer) },
+      outbound: { fetch: async (url, { method }) => answerTo(method, url) },
       onThread: threads.forTenant('one'),
     },
+  );
+
+const xml = text =>
+  new Response(text, { headers: { 'content-type': 'text/xml' } });
+
+const read = (
+  answer,
+  resourceId = `${SERVER}/atlas%40rooms.example/main`,
+  kind = '<c:calendar/>',
+) =>
+  connect(method =>
+    xml(
+      method === 'REPORT'
+        ? answer
+        : folder(`<resourcetype>${kind}</resourcetype>`),
+    ),
   ).read({ resourceId, timezone: 'UTC' }, WINDOW);
 
 const multistatus = (...responses) =>
@@ -21,11 +37,18 @@ const multistatus = (...responses) =>
     '',
   )}</multistatus>`;
 
-const file = (name, data) => `
+const entry = (name, properties) => `
   <response><href>${name}</href><propstat>
-    <prop><getetag>"1"</getetag><c:calendar-data>${data}</c:calendar-data></prop>
-    <status>HTTP/1.1 200 OK</status>
+    <prop>${properties}</prop><status>HTTP/1.1 200 OK</status>
   </propstat></response>`;
+
+const file = (name, data) =>
+  entry(
+    name,
+    `<getetag>"1"</getetag><c:calendar-data>${data}</c:calendar-data>`,
+  );
+
+const folder = properties => multistatus(entry('/dav/', properties));
 
 const meeting = (...lines) =>
   vcalendar(vevent('DTSTART:20270302T090000Z', 'DURATION:PT1H', ...lines));
@@ -41,6 +64,13 @@ test('a bad file loses no other, and one the room declined is left out', async (
     events: [{ id: 'good' }],
     problems: [{ id: 'bad' }],
   });
+});
+
+test('a person who owns the calendar does not decline for the room', async () => {
+  const owner =
+    'ATTENDEE;CUTYPE=INDIVIDUAL;PARTSTAT=DECLINED:mailto:admin@people.example';
+  const answer = multistatus(file('a', meeting(owner)));
+  expect((await read(answer, `${SERVER}/admin/atlas`)).events).toHaveLength(1);
 });
 
 test.each([
@@ -68,3 +98,21 @@ test('an empty calendar is read as empty', () =>
     events: [],
     problems: [],
   }));
+
+test('a folder that is no calendar is not read as an empty one', () =>
+  expect(
+    read(multistatus(), `${SERVER}/dav/`, '<collection/>'),
+  ).rejects.toThrow(/is not a calendar/));
+
+test("calendars are found from the server's name alone", async () => {
+  const everything = folder(`
+    <current-user-principal><href>/dav/</href></current-user-principal>
+    <c:calendar-home-set><href>/dav/</href></c:calendar-home-set>
+    <resourcetype><c:calendar/></resourcetype><displayname>Atlas</displayname>`);
+  const provider = connect((_method, url) =>
+    url === SERVER ? new Response('', { status: 405 }) : xml(everything),
+  );
+  expect(await provider.listRooms()).toEqual([
+    { resourceId: `${SERVER}/dav/`, name: 'Atlas' },
+  ]);
+});

@@ -129,3 +129,28 @@ test('a restored database declines no meeting it may have lost a check-in for', 
   await stayOnlineUntil('10:10');
   expect((await sides()).calendar).toEqual(['09:10-10:00', '09:21-09:36']);
 });
+
+test.each([
+  ['made longer', { end: at('11:00') }, '09:10-11:00'],
+  ['moved a little', { start: at('09:15'), end: at('10:05') }, '09:15-10:05'],
+])('a late check-in does not shorten a meeting %s', async (_, edit, times) => {
+  const { change, id, tap, sides } = await withMeeting();
+  await world.releaseAt('09:25');
+  change(id, edit);
+  await sides();
+  await tap('checkin', { at: at('09:16') });
+  expect(await sides()).toEqual({
+    door: [`${times} checkedIn`],
+    calendar: [times],
+  });
+});
+
+test('a meeting whose change voids a queued check-in is not declined', async () => {
+  const { stayOnlineUntil, heartbeat, change, id, sides } = await withMeeting();
+  await stayOnlineUntil('09:19');
+  await world.releaseAt('09:21');
+  change(id, { end: at('11:00') });
+  await sides();
+  await heartbeat();
+  expect((await sides()).calendar).toEqual(['09:10-11:00']);
+});

@@ -62,6 +62,7 @@ describe.each(['microsoft', 'google'])('%s', provider => {
     const ids = await addSeries();
     await door.api.delete(`/bookings/${(await door.bookings())[0].id}`);
     await door.sync();
+    world.moveTo('09:01');
     ids.forEach(id => door.change(id, { title: 'Renamed', state: 'busy' }));
     expect((await door.sides()).door).toEqual([]);
     expect(await door.bookings('?days=3')).toMatchObject([

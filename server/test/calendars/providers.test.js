@@ -19,22 +19,24 @@ afterAll(() => outbound.close());
 const connect = account =>
   createProvider(account, { outbound, calendarEndpoints: calendar.endpoints });
 
-describe.each(['microsoft', 'google'])('%s', name => {
-  const open = () => {
-    const account = calendar.account(name);
-    const resourceId = calendar.addRoom({ name: 'Atlas' });
-    return {
-      provider: connect(account),
-      stranger: connect({ ...account, clientSecret: 'x', clientEmail: 'x' }),
-      room: { resourceId, timezone: 'Europe/Berlin' },
-      conditions: calendar.conditions,
-      add: (event, days) =>
-        days
-          ? calendar.addDailySeries(resourceId, event, days)
-          : calendar.addEvent(resourceId, event),
-      change: (id, fields) => calendar.changeEvent(resourceId, id, fields),
-    };
+const openRoom = name => {
+  const account = calendar.account(name);
+  const resourceId = calendar.addRoom({ name: 'Atlas' });
+  return {
+    provider: connect(account),
+    stranger: connect({ ...account, clientSecret: 'x', clientEmail: 'x' }),
+    room: { resourceId, timezone: 'Europe/Berlin' },
+    conditions: calendar.conditions,
+    add: (event, days) =>
+      days
+        ? calendar.addDailySeries(resourceId, event, days)
+        : calendar.addEvent(resourceId, event),
+    change: (id, fields) => calendar.changeEvent(resourceId, id, fields),
   };
+};
+
+describe.each(['microsoft', 'google'])('%s', name => {
+  const open = () => openRoom(name);
 
   providerContract({ test, expect }, open);
 
@@ -79,5 +81,24 @@ describe.each(['microsoft', 'google'])('%s', name => {
     const rooms = await connect(calendar.account(name)).listRooms();
     expect(new Set(rooms.map(room => room.resourceId)).size).toBe(600);
     expect(rooms[599]).toMatchObject({ floor: 3, capacity: 8 });
+  });
+});
+
+test('microsoft declines an invitation that asks for no responses', async () => {
+  const { provider, room, add } = openRoom('microsoft');
+  add({ ...MEETING, wantsNoAnswer: true });
+  const [event] = (await provider.read(room, WINDOW)).events;
+  await provider.free(room, event, 'Nobody checked in');
+  expect(calendar.eventsOf(room.resourceId)).toEqual([]);
+});
+
+test("google's quota for one user is counted for each room", async () => {
+  const [one, other] = [openRoom('google'), openRoom('google')];
+  calendar.conditions.quota = 1;
+  await one.provider.read(one.room, WINDOW);
+  await one.provider.read(other.room, WINDOW);
+  await expect(one.provider.read(one.room, WINDOW)).rejects.toMatchObject({
+    status: 429,
+    message: expect.stringMatching(/fewer requests/),
   });
 });

@@ -106,6 +106,71 @@ test('a waiting extension does not shorten a meeting made longer', async () => {
   });
 });
 
+test('a waiting extension does not stretch a meeting moved to earlier', async () => {
+  const { add, change, fail, tap, sides } = await linkRoom(world);
+  const id = add('09:00', '10:00');
+  await sides();
+  fail({ status: 503 });
+  await tap('extend', { minutes: 15 });
+  change(id, { start: at('07:00'), end: at('08:00') });
+  world.calendar.conditions.recover();
+  expect((await sides()).calendar).toEqual(['07:00-08:00']);
+});
+
+test('a cancelled meeting that books the room again is shown again', async () => {
+  const { add, change, api, bookings, sides } = await linkRoom(world);
+  const id = add('10:00', '11:00');
+  await sides();
+  await api.delete(`/bookings/${(await bookings())[0].id}`);
+  expect(await sides()).toEqual({ door: [], calendar: [] });
+
+  // At first this cannot be told from a listing that lags behind the decline.
+  change(id, { state: 'busy' });
+  expect((await sides()).door).toEqual([]);
+  world.moveTo('09:01');
+  expect(await sides()).toEqual({
+    door: ['10:00-11:00 scheduled'],
+    calendar: ['10:00-11:00'],
+  });
+});
+
+test('our event is known when it is listed under another id', async () => {
+  const door = await linkRoom(world);
+  const { id } = await door.book('09:00', '09:30');
+  await eventually(async () =>
+    expect((await door.bookings())[0].calendarEventId).not.toBeNull(),
+  );
+  door.events()[0].id = 'renamed';
+  await door.sync();
+  expect(await door.bookings()).toMatchObject([
+    { id, status: 'checkedIn', calendarEventId: 'renamed' },
+  ]);
+});
+
+test('changes to several occurrences of a series report no fault', async () => {
+  const { resourceId, api, fail, bookings, sync, events } = await linkRoom(
+    world,
+  );
+  const first = {
+    start: at('10:00'),
+    end: at('11:00'),
+    byRoom: true,
+    guests: ['employee@people.example'],
+  };
+  world.calendar.addDailySeries(resourceId, first, 4);
+  await sync();
+  fail({ on: 'read', status: 503 });
+  for (const { id } of await bookings('?days=3')) {
+    await api.delete(`/bookings/${id}`);
+  }
+  world.calendar.conditions.recover();
+  expect(await sync()).toMatchObject({ pushError: null });
+  await eventually(async () => {
+    await world.server.sweep();
+    expect(events()).toHaveLength(1);
+  });
+});
+
 test('a waiting cancel spares a meeting that was moved meanwhile', async () => {
   const { add, change, fail, api, bookings, sides } = await linkRoom(world);
   const id = add('10:00', '11:00');

@@ -47,6 +47,8 @@ test.each([
   ['a date without VALUE=DATE', [vevent('DTSTART:20270326', 'DURATION:P3D')], ['03-25 23:00/03-28 22:00']],
   ['an event longer than the window', [vevent('DTSTART:20270101T000000Z', 'DTEND:20270601T000000Z')], ['01-01 00:00/06-01 00:00']],
   ['a time without a length', [vevent('DTSTART:20270326T090000Z')], []],
+  ['zones named UTC and GMT', [vevent(...at(26, 'UTC', '09')), vevent(...at(28, 'GMT', '08'))], [FRI, SUN]],
+  ['a zone with its maker\'s prefix', [vevent(...at(28, '/mozilla.org/20050126_1/Europe/Berlin'))], [SUN]],
   ['a Windows zone name', [vevent(...at(28, 'W. Europe Standard Time'))], [SUN]],
   ['a Windows zone label', [vevent(...at(26, '"(UTC-05:00) Eastern Time (US & Canada)"', '05'))], [FRI]],
   ['a label of cities', [vevent(...at(28, '"(UTC+01:00) Amsterdam, Berlin, Bern, Rom, Stockholm, Wien"'))], [SUN]],
@@ -101,16 +103,31 @@ test('a moved occurrence keeps its id', () => {
   );
 });
 
-test.each(['PRIVATE', 'confidential', 'X-UNKNOWN'])(
-  'CLASS:%s hides a series and its changed occurrences',
-  value => {
-    const { events } = read(
-      daily(`CLASS:${value}`),
-      override(':20270327T090000Z', ...at(30)),
-    );
-    expect(events.map(event => event.isPrivate)).toEqual([true, true, true]);
-  },
-);
+test('an all-day event that Exchange writes with times is all-day', () => {
+  const { events } = read(
+    vevent(
+      'DTSTART;TZID=W. Europe Standard Time:20270326T000000',
+      'DTEND;TZID=W. Europe Standard Time:20270327T000000',
+      'X-MICROSOFT-CDO-ALLDAYEVENT:TRUE',
+    ),
+    vevent(...at(26), 'X-MICROSOFT-CDO-ALLDAYEVENT:FALSE'),
+  );
+  expect(events.map(event => event.isAllDay)).toEqual([true, false]);
+});
+
+test.each([
+  ':PRIVATE',
+  ':confidential',
+  ':X-UNKNOWN',
+  ';X-A="open:PRIVATE',
+  ':PUBLIC\nCLASS:PRIVATE',
+])('CLASS%s hides a series and its changed occurrences', value => {
+  const { events } = read(
+    daily(`CLASS${value}`),
+    override(':20270327T090000Z', ...at(30)),
+  );
+  expect(events.map(event => event.isPrivate)).toEqual([true, true, true]);
+});
 
 test('text is unfolded, unescaped and cut to one line of a stored length', () => {
   const [event] = read(

@@ -64,13 +64,36 @@ test('a write returns every other line as it was', () => {
   lines.forEach(line => expect(written).toContain(line));
 });
 
-test("what may be the organiser's copy is marked free, not deleted", () => {
-  const kept = withRoomFreed(single(GUEST).raw, isRoom);
-  expect(kept).toContain(GUEST);
-  expect(read(kept)).toEqual([]);
+test('only an event without attendees is deleted', () => {
+  expect(withRoomFreed(single().raw, isRoom)).toBeNull();
 
-  const invitation = single(GUEST, 'ATTENDEE:mailto:atlas@rooms.example');
-  expect(withRoomFreed(invitation.raw, isRoom)).toBeNull();
+  const room = 'ATTENDEE;PARTSTAT=ACCEPTED:mailto:atlas@rooms.example';
+  const kept = withRoomFreed(single(GUEST, room).raw, isRoom);
+  expect(kept.split('\r\n')).toEqual(
+    expect.arrayContaining([
+      GUEST,
+      room.replace('ACCEPTED', 'DECLINED'),
+      TIMED[1],
+      'TRANSP:TRANSPARENT',
+    ]),
+  );
+  expect(read(kept)).toEqual([]);
+});
+
+test('a meeting marked free holds the room again once it is moved', () => {
+  const freed = withRoomFreed(single(GUEST).raw, isRoom);
+  const [event] = read(freed.replace(TIMED[0], ':20270327T140000Z'));
+  expect(event.start).toBe(Date.parse('2027-03-27T14:00Z'));
+  expect(read(withRoomFreed(event.raw, isRoom))).toEqual([]);
+});
+
+test("freeing the room leaves the guests' meeting all-day", () => {
+  const [, { raw }] = read(vcalendar(series(';VALUE=DATE:20270313', GUEST)));
+  expect(withRoomFreed(raw, isRoom).match(/^DT.*/gm)).toEqual([
+    'DTSTART;VALUE=DATE:20270313',
+    'DTSTART;VALUE=DATE:20270314',
+    'DTEND;VALUE=DATE:20270315',
+  ]);
 });
 
 test('an occurrence that also sets later ones is left alone', () => {

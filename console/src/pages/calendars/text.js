@@ -34,7 +34,8 @@ export const text = {
         'Register an app in Microsoft Entra. Give it the application permission Place.Read.All, and Calendars.ReadWrite on your room mailboxes.',
       google:
         'Create a service account with domain-wide delegation for the scopes calendar.events and admin.directory.resource.calendar.readonly.',
-      caldav: 'Use an account that can read and write the rooms’ calendars.',
+      caldav:
+        'Use the account that owns the rooms’ calendars. A shared calendar may hide private meetings.',
     },
     labels: {
       directoryId: 'Directory (tenant) ID',

@@ -49,13 +49,14 @@ export const blocksIn = (block, name) =>
 const parseLine = line => {
   try {
     const [, params, , ...values] = ICAL.parse.property(line.trimEnd());
-    return { name: nameOf(line), params, values };
+    return { name: nameOf(line), params, values, line };
   } catch {
     return null;
   }
 };
 
-const parseAll = (block, name) =>
+/** Each property of that name, with null for one that cannot be read. */
+export const parseAll = (block, name) =>
   block.lines.filter(line => nameOf(line) === name).map(parseLine);
 
 /** For properties that decide when: a bad one spoils the event. */

@@ -1,6 +1,7 @@
+import { toIso } from '@sidelight/rules';
 import { checkTimes, wording } from '../events.js';
 import { findJoinLink } from '../joinLink.js';
-import { readable, required, textOf } from './blocks.js';
+import { parseAll, readable, required, textOf } from './blocks.js';
 import { lengthBetween, periodFrom, readDuration, timeOf } from './times.js';
 
 const keyword = (block, name) => textOf(block, name)?.trim().toUpperCase();
@@ -13,35 +14,46 @@ const addressOf = person =>
     .toLowerCase()
     .replace(/^mailto:/, '');
 
-/** The room's own ATTENDEE lines: by its address, else those of any room. */
+/** A person can own the room's calendar, and does not answer for the room. */
+export const ownAttendees = (block, isRoom) =>
+  readable(block, 'ATTENDEE').filter(
+    each => isRoom(addressOf(each)) && !says(each, 'cutype', 'INDIVIDUAL'),
+  );
+
+/** The room's own ATTENDEE lines, else those of any room. */
 const roomAttendees = (block, isRoom) => {
-  const attendees = readable(block, 'ATTENDEE');
-  const own = attendees.filter(attendee => isRoom(addressOf(attendee)));
+  const own = ownAttendees(block, isRoom);
   return own.length > 0
     ? own
-    : attendees.filter(attendee => says(attendee, 'cutype', 'ROOM'));
+    : readable(block, 'ATTENDEE').filter(attendee =>
+        says(attendee, 'cutype', 'ROOM'),
+      );
 };
 
-export const holdsRoom = (block, isRoom) => {
+const isMarkedFree = (block, isRoom) => {
   const answers = roomAttendees(block, isRoom);
-  const isDeclined =
-    answers.length > 0 &&
-    answers.every(attendee => says(attendee, 'partstat', 'DECLINED'));
   return (
-    !isDeclined &&
-    keyword(block, 'STATUS') !== 'CANCELLED' &&
-    keyword(block, 'TRANSP') !== 'TRANSPARENT' &&
-    keyword(block, 'X-MICROSOFT-CDO-BUSYSTATUS') !== 'FREE'
+    (answers.length > 0 &&
+      answers.every(attendee => says(attendee, 'partstat', 'DECLINED'))) ||
+    keyword(block, 'TRANSP') === 'TRANSPARENT' ||
+    keyword(block, 'X-MICROSOFT-CDO-BUSYSTATUS') === 'FREE'
   );
 };
 
-/** Whether deleting this could cancel a meeting for other people. */
-export const mayBeOrganisersCopy = (block, isRoom) => {
-  const guests = readable(block, 'ATTENDEE').map(addressOf);
-  const isInvitation =
-    guests.some(isRoom) && !isRoom(addressOf(readable(block, 'ORGANIZER')[0]));
-  return guests.length > 0 && !isInvitation;
+/** The start at which we marked an event free. A move keeps those marks. */
+export const FREED_START = 'X-SIDELIGHT-FREED-START';
+
+export const holdsRoom = ({ block, start }, isRoom) => {
+  const freedStart = textOf(block, FREED_START);
+  const hasMovedSince = Boolean(freedStart) && freedStart !== toIso(start);
+  return (
+    keyword(block, 'STATUS') !== 'CANCELLED' &&
+    (hasMovedSince || !isMarkedFree(block, isRoom))
+  );
 };
+
+/** Exchange can write an all-day event with times. */
+export const ALL_DAY_FLAG = 'X-MICROSOFT-CDO-ALLDAYEVENT';
 
 const linkFields = block => [
   ...readable(block, 'CONFERENCE')
@@ -51,7 +63,8 @@ const linkFields = block => [
   textOf(block, 'X-GOOGLE-CONFERENCE'),
 ];
 
-const isHidden = block => (keyword(block, 'CLASS') ?? 'PUBLIC') !== 'PUBLIC';
+const isHidden = block =>
+  parseAll(block, 'CLASS').some(each => !/^\s*PUBLIC$/i.test(each?.values));
 
 /** What the door shows. An occurrence of a private series is private too. */
 export const detailsOf = (block, master, isRoom) => {
@@ -90,5 +103,6 @@ export const readEntry = (block, zones) => {
   }
   const length = lengthOf(block, start, zones);
   checkTimes(periodFrom(start, length));
-  return { block, start, length };
+  const isAllDay = start.isDate || keyword(block, ALL_DAY_FLAG) === 'TRUE';
+  return { block, start, length, isAllDay };
 };

@@ -31,7 +31,7 @@ function* holdingOccurrences(series, window, isRoom) {
     if (!shown.has(block)) {
       shown.set(
         block,
-        holdsRoom(block, isRoom) &&
+        holdsRoom(occurrence, isRoom) &&
           detailsOf(block, series.master?.block ?? block, isRoom),
       );
     }
@@ -80,6 +80,7 @@ export const readCalendar = (
             start,
             end,
             isAllDay,
+            isRecurring: !series.isSingle,
             ...details,
             raw: { calendar, series, occurrence },
           });

@@ -58,7 +58,7 @@ const spanOf = ({ days, rest }) => days * DAY + rest;
 
 const occurrence = (entry, slot, start, length) => ({
   ...periodFrom(start, length),
-  isAllDay: start.isDate && length.rest === 0,
+  isAllDay: start.isDate ? length.rest === 0 : entry.isAllDay,
   slot,
   block: entry.block,
   startsRange: entry.slot === slot && Boolean(entry.isRange),

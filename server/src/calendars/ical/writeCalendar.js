@@ -1,8 +1,9 @@
+import { toIso } from '@sidelight/rules';
 import { CalendarError } from '../CalendarError.js';
 import { markFor, oneLine } from '../events.js';
 import { toInstant, toWall } from '../wallClock.js';
-import { adding, blocksIn, serialise, without } from './blocks.js';
-import { mayBeOrganisersCopy } from './entry.js';
+import { adding, blocksIn, parseAll, serialise, without } from './blocks.js';
+import { ALL_DAY_FLAG, FREED_START, ownAttendees } from './entry.js';
 import { wallText } from './times.js';
 
 const text = (name, value) => [name, {}, 'text', value];
@@ -57,42 +58,86 @@ const checkAlone = ({ startsRange }) => {
   }
 };
 
-/** The file with `edit` applied to this occurrence's own VEVENT, made if need be. */
-const editOccurrence = ({ calendar, series, occurrence }, end, edit) => {
-  checkAlone(occurrence);
-  const like = series.master?.start;
-  const edited = edit(
-    adding(
+const withTimes = (vevent, { start, end }, write) =>
+  adding(
+    without(vevent, 'DTSTART', 'DTEND', 'DURATION'),
+    write('dtstart', start),
+    write('dtend', end),
+  );
+
+/** A VEVENT that says of one occurrence just what its series says. */
+const newOverride = ({ start: like }, occurrence) =>
+  adding(
+    withTimes(
       without(
         occurrence.block,
-        ...['DTSTART', 'DTEND', 'DURATION', 'X-MICROSOFT-CDO-ALLDAYEVENT'],
+        'RRULE',
+        'RDATE',
+        'EXRULE',
+        'EXDATE',
+        'RECURRENCE-ID',
       ),
-      timed(like, 'dtstart', occurrence.start),
-      timed(like, 'dtend', end),
+      occurrence,
+      (name, instant) =>
+        occurrence.isAllDay
+          ? inFormOf(like, name, toWall(instant, like.zone))
+          : timed(like, name, instant),
     ),
+    inFormOf(like, 'recurrence-id', occurrence.slot),
   );
+
+/** The file with `edit` applied to this occurrence's own VEVENT, made if need be. */
+const editOccurrence = ({ calendar, series, occurrence }, edit) => {
+  checkAlone(occurrence);
   const hasOwnBlock = series.isSingle || series.overrides.has(occurrence.slot);
   const blocks = hasOwnBlock
-    ? calendar.blocks.map(each => (each === occurrence.block ? edited : each))
-    : [
-        ...calendar.blocks,
-        adding(
-          without(edited, 'RRULE', 'RDATE', 'EXDATE', 'RECURRENCE-ID'),
-          inFormOf(like, 'recurrence-id', occurrence.slot),
-        ),
-      ];
+    ? calendar.blocks.map(each =>
+        each === occurrence.block ? edit(each) : each,
+      )
+    : [...calendar.blocks, edit(newOverride(series.master, occurrence))];
   return serialise({ ...calendar, blocks });
 };
 
-export const withEnd = (raw, end) => editOccurrence(raw, end, each => each);
+export const withEnd = (raw, end) =>
+  editOccurrence(raw, vevent =>
+    withTimes(
+      without(vevent, ALL_DAY_FLAG),
+      { start: raw.occurrence.start, end },
+      (name, instant) => timed(raw.series.master?.start, name, instant),
+    ),
+  );
+
+/** The file with one occurrence kept, but marked free and declined by the room. */
+export const withMarkedFree = (raw, isRoom) =>
+  editOccurrence(raw, vevent => {
+    const answers = ownAttendees(vevent, isRoom);
+    const lines = vevent.lines.filter(
+      line => !answers.some(answer => answer.line === line),
+    );
+    return adding(
+      without(
+        { ...vevent, lines },
+        'TRANSP',
+        'X-MICROSOFT-CDO-BUSYSTATUS',
+        FREED_START,
+      ),
+      text('transp', 'TRANSPARENT'),
+      [FREED_START, {}, 'unknown', toIso(raw.occurrence.start)],
+      ...answers.map(({ params, values }) => [
+        'attendee',
+        { ...params, partstat: 'DECLINED' },
+        'cal-address',
+        ...values,
+      ]),
+    );
+  });
 
 /** The file with the room freed of one occurrence, or null if nothing is left. */
 export const withRoomFreed = (raw, isRoom) => {
   const { calendar, series, occurrence } = raw;
-  if (mayBeOrganisersCopy(occurrence.block, isRoom)) {
-    return editOccurrence(raw, occurrence.end, each =>
-      adding(without(each, 'TRANSP'), text('transp', 'TRANSPARENT')),
-    );
+  // This may be the organiser's copy, or the only one that there is.
+  if (parseAll(occurrence.block, 'ATTENDEE').length > 0) {
+    return withMarkedFree(raw, isRoom);
   }
   checkAlone(occurrence);
   const { master, overrides, isSingle } = series;

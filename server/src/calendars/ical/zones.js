@@ -7,9 +7,11 @@ import { readWall } from './times.js';
 
 const LABEL = /^\((?:UTC|GMT)([+-]\d\d:\d\d)?\) (.+)$/;
 
+const cityIn = name => name.split('/').at(-1).replaceAll('_', ' ');
+
 const cities = new Map(
   windowsIana.IANA_ALIAS_MAP.flatMap(({ alias }) =>
-    alias.map(name => [name.split('/').at(-1).replaceAll('_', ' '), name]),
+    alias.map(name => [cityIn(name), name]),
   ),
 );
 
@@ -95,7 +97,7 @@ export const zoneFinder = (calendar, budget) => {
       (tzid.includes('/') && known(tzid)) ||
       windowsZone(tzid) ||
       definitions.get(tzid) ||
-      known(cities.get(tzid)) ||
+      known(cities.get(cityIn(tzid))) ||
       labelledZone(tzid);
     if (!zone) {
       throw new Error(`its time zone "${tzid}" is unknown.`);

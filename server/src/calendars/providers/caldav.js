@@ -54,27 +54,65 @@ export const caldav = (account, { fetch, onThread }) => {
       'content-type': 'text/calendar; charset=utf-8',
     });
 
-  const edit = async (room, event, end) =>
+  const edit = async (room, event, change) =>
     write(
       room,
       event.raw.name,
-      await onThread('edit', { ...placeOf(room), event, end }),
+      await onThread('edit', { ...placeOf(room), event, ...change }),
       { 'if-match': event.raw.etag },
     );
 
-  const findCalendars = async () => {
-    const found = { accountType: 'caldav', rootUrl: account.url };
-    const fetchOptions = { maxBytes: MAX_LISTING_BYTES };
-    const request = { account: found, headers, fetch, fetchOptions };
-    found.principalUrl = folderAt(await fetchPrincipalUrl(request));
-    const url = folderAt(await fetchHomeUrl(request));
+  const listing = {
+    headers,
+    fetch: (url, init) => fetch(url, { ...init, maxBytes: MAX_LISTING_BYTES }),
+  };
+
+  const calendarsAt = async (url, depth, signal) => {
     const props = { 'd:displayname': {}, 'd:resourcetype': {} };
-    return (await propfind({ ...request, url, props, depth: '1' }))
-      .filter(entry => entry.props?.resourcetype?.calendar)
-      .map(({ href, props: { displayname: name } }) => ({
+    const fetchOptions = { signal };
+    const entries = await propfind({
+      ...listing,
+      url,
+      props,
+      depth,
+      fetchOptions,
+    });
+    return entries.filter(entry => entry.props?.resourcetype?.calendar);
+  };
+
+  // Any other folder answers as an empty calendar does, and would show Free.
+  const knownCalendars = new Set();
+  const checkIsCalendar = async ({ resourceId, signal }) => {
+    const url = folderAt(resourceId);
+    if (
+      !knownCalendars.has(url) &&
+      !(await calendarsAt(url, '0', signal)).length
+    ) {
+      throw new CalendarError(`${url} is not a calendar. Check the address.`);
+    }
+    knownCalendars.add(url);
+  };
+
+  const findPrincipal = rootUrl =>
+    fetchPrincipalUrl({ ...listing, account: { rootUrl } });
+
+  const findCalendars = async () => {
+    const rootUrl = account.url;
+    // RFC 6764: a server's bare name leads to its calendars through this path.
+    const wellKnown = new URL('/.well-known/caldav', rootUrl).href;
+    const principalUrl = folderAt(
+      await findPrincipal(rootUrl).catch(error =>
+        findPrincipal(wellKnown).catch(() => Promise.reject(error)),
+      ),
+    );
+    const found = { accountType: 'caldav', rootUrl, principalUrl };
+    const url = folderAt(await fetchHomeUrl({ ...listing, account: found }));
+    return (await calendarsAt(url, '1')).map(
+      ({ href, props: { displayname: name } }) => ({
         resourceId: new URL(href, url).href,
         name: typeof name === 'object' ? name._cdata : name,
-      }));
+      }),
+    );
   };
 
   return {
@@ -87,7 +125,11 @@ export const caldav = (account, { fetch, onThread }) => {
         'content-type': 'application/xml; charset=utf-8',
       });
       const xml = await report.text();
-      return onThread('read', { ...placeOf(room), ...window, xml });
+      const read = await onThread('read', { ...placeOf(room), ...window, xml });
+      if (read.events.length === 0) {
+        await checkIsCalendar(room);
+      }
+      return read;
     },
 
     async create(room, event) {
@@ -98,7 +140,16 @@ export const caldav = (account, { fetch, onThread }) => {
       return name;
     },
 
-    setEnd: edit,
-    free: (room, event) => edit(room, event).catch(tolerate(404)),
+    setEnd: (room, event, end) => edit(room, event, { end }),
+
+    free: (room, event) =>
+      edit(room, event)
+        // Radicale refuses an EXDATE in a zone that it cannot resolve.
+        .catch(error =>
+          error.status === 400
+            ? edit(room, event, { isKept: true })
+            : Promise.reject(error),
+        )
+        .catch(tolerate(404)),
   };
 };

@@ -2,7 +2,11 @@ import { fetchCalendarObjects } from 'tsdav';
 import { checkCount, problemWith } from '../events.js';
 import { readCalendar } from '../ical/readCalendar.js';
 import { createBudget } from '../ical/rule.js';
-import { withEnd, withRoomFreed } from '../ical/writeCalendar.js';
+import {
+  withEnd,
+  withMarkedFree,
+  withRoomFreed,
+} from '../ical/writeCalendar.js';
 import { notUnderstood } from './http.js';
 
 /** A room's calendar lives under its mail address, or the name in it. */
@@ -50,12 +54,13 @@ const TASKS = {
   },
 
   /** The event's file with its end changed, or without `end` the room freed. */
-  edit({ event, end, ...options }) {
+  edit({ event, end, isKept, ...options }) {
     const period = { from: event.start, to: event.end };
     const { raw } = readFile(event.raw, { ...options, ...period }).events.find(
       ({ id, start }) => id === event.id && start === event.start,
     );
-    return end ? withEnd(raw, end) : withRoomFreed(raw, isRoomAt(options.url));
+    const free = isKept ? withMarkedFree : withRoomFreed;
+    return end ? withEnd(raw, end) : free(raw, isRoomAt(options.url));
   },
 };
 

@@ -27,6 +27,7 @@ const toEvent = (item, room) => {
     start: instant(item.start),
     end: instant(item.end),
     isAllDay: Boolean(item.start.date),
+    isRecurring: Boolean(item.recurringEventId),
     ...wording({
       title: item.summary,
       organiserName: item.organizer?.self ? '' : item.organizer?.displayName,
@@ -115,6 +116,8 @@ export const google = (account, { fetch, endpoints }) => {
 
     async read(room, window) {
       const query = {
+        // Otherwise all rooms share the service account's quota for one user.
+        quotaUser: room.resourceId.slice(0, 40),
         singleEvents: true,
         maxResults: 250,
         timeMin: toIso(window.from - DAY),

@@ -44,7 +44,11 @@ export const strictFetch = outbound => async (url, init) => {
     });
   if (!response.ok) {
     const body = await response.json().catch(() => null);
-    throw refusal(response.status, {
+    // Google also asks for fewer requests with a 403.
+    const isOverQuota = /(limit|quota)Exceeded$/i.test(
+      body?.error?.errors?.[0]?.reason,
+    );
+    throw refusal(isOverQuota ? 429 : response.status, {
       said: body?.error_description ?? body?.error?.message,
       retryAfter: response.headers.get('retry-after'),
     });

@@ -7,7 +7,7 @@ import { allPages, createJsonApi } from './jsonApi.js';
 const ROOMS_PER_PAGE = 100;
 const FIELDS =
   'subject,start,end,isAllDay,isCancelled,isOrganizer,showAs,sensitivity,' +
-  'responseStatus,organizer,onlineMeeting,location,body,transactionId';
+  'responseStatus,organizer,onlineMeeting,location,body,transactionId,seriesMasterId';
 
 const utc = instant => ({
   dateTime: toIso(instant).slice(0, 19),
@@ -33,6 +33,7 @@ const toEvent = (item, room) => {
     start: instant(item.start),
     end: instant(item.end),
     isAllDay: Boolean(item.isAllDay),
+    isRecurring: Boolean(item.seriesMasterId),
     ...wording({
       title: item.subject,
       organiserName: item.isOrganizer ? '' : item.organizer?.emailAddress?.name,
@@ -139,7 +140,7 @@ export const microsoft = (account, { fetch, endpoints }) => {
       const latest = await onEvent(
         room,
         event,
-        '?$select=start,attendees',
+        '?$select=start,attendees,responseRequested',
       ).catch(tolerate(404));
       if (!latest) {
         return;
@@ -148,7 +149,11 @@ export const microsoft = (account, { fetch, endpoints }) => {
         throw refusal(412);
       }
       if (!event.raw.isOrganizer) {
-        const json = { comment, sendResponse: true };
+        // Graph refuses a response nobody asked for, and a comment without one.
+        const json =
+          latest.responseRequested === false
+            ? { sendResponse: false }
+            : { sendResponse: true, comment };
         await onEvent(room, event, '/decline', { method: 'POST', json });
       } else if (latest.attendees.length > 0) {
         // Deleting an organiser's copy would cancel it for its attendees.

@@ -1,7 +1,5 @@
 import { touches } from '../events.js';
-
-// A calendar's listing can lag a moment behind a create.
-const LISTING_LAG = 10_000;
+import { mayLag } from './merge.js';
 
 const isUnreadable = (eventId, problems) =>
   problems.some(({ id }) => eventId === id || eventId.startsWith(`${id}#`));
@@ -9,7 +7,7 @@ const isUnreadable = (eventId, problems) =>
 const shouldBeListed = ({ link }, { window, problems }, now) =>
   link.eventId &&
   !link.absence &&
-  !(link.unseenSince && link.unseenSince > now - LISTING_LAG) &&
+  !mayLag(link, now) &&
   touches({ ...link, end: link.writtenEnd ?? link.end }, window) &&
   !isUnreadable(link.eventId, problems);
 
@@ -33,14 +31,10 @@ export const match = (known, read, now) => {
     });
 
   const byEvent = new Map(known.map(linked => [linked.link.eventId, linked]));
-  const awaitingEvent = new Map(
-    known
-      .filter(({ link }) => !link.eventId || link.absence)
-      .map(linked => [linked.booking.id, linked]),
-  );
+  const byBooking = new Map(known.map(linked => [linked.booking.id, linked]));
   const strangers = pairOff(
     pairOff(read.events, event => byEvent.get(event.id)),
-    event => awaitingEvent.get(event.bookingId),
+    event => byBooking.get(event.bookingId),
   );
   const missing = [...unmatched].filter(linked =>
     shouldBeListed(linked, read, now),

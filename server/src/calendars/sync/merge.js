@@ -1,7 +1,14 @@
 // A link remembers what the calendar last said. Only a difference from that is
 // the calendar's change; any other difference from the booking is ours.
 import { floorToMinute, toMs } from '@sidelight/rules';
+import { CANCELLED } from '../../bookings/saveBooking.js';
 import { oneLine } from '../events.js';
+
+const LISTING_LAG = 10_000;
+
+/** A calendar's listing can lag a moment behind our creating or freeing. */
+export const mayLag = ({ unseenSince }, now) =>
+  unseenSince !== null && unseenSince > now - LISTING_LAG;
 
 /** Calendars keep no fractions of a second. */
 export const toSecond = time => Math.floor(toMs(time) / 1000) * 1000;
@@ -46,18 +53,22 @@ const asRead = ({ start, end }) => ({ start, end, writtenEnd: null });
 
 export const NOTHING_OWED = { pending: null, pushError: null };
 
+const settledAs = event => ({ ...asRead(event), ...NOTHING_OWED });
+
 const heldAgain = (event, checkedInAt) => ({
   booking: {
     ...timesOf(event),
     status: checkedInAt ? 'checkedIn' : 'scheduled',
     checkedInAt,
   },
-  link: { ...asRead(event), ...NOTHING_OWED },
+  link: settledAs(event),
 });
 
 const followed = ({ booking, link }, event) => {
   const isExtending =
-    link.pending && toSecond(booking.end) > (link.writtenEnd ?? link.end);
+    link.pending &&
+    toSecond(booking.end) > (link.writtenEnd ?? link.end) &&
+    event.end > link.start;
   const end = Math.max(event.end, isExtending ? toMs(booking.end) : -Infinity);
   return {
     booking: isHeld(booking) && { ...timesOf(event), end },
@@ -78,10 +89,25 @@ const mergeTimes = (linked, event, now) => {
   if (link.absence === 'withdrawn') {
     return heldAgain(event, booking.checkedInAt);
   }
+  // An update to a series brings back its removed occurrences unasked, but a
+  // single meeting that is back has booked the room anew.
+  if (booking.status === 'cancelled' && link.absence && !event.isRecurring) {
+    return mayLag(link, now)
+      ? { link: { absence: link.absence, unseenSince: link.unseenSince } }
+      : heldAgain(event, null);
+  }
+  // A late check-in must not restore the old times. And a check-in that this
+  // change voids is no reason to decline.
+  if (booking.status === 'released' && (isMoved || event.end !== link.end)) {
+    return {
+      booking: timesOf(event),
+      link: settledAs(event),
+    };
+  }
   if (isMoved) {
     return isHeld(booking)
       ? followed(linked, event)
-      : { link: { ...asRead(event), ...NOTHING_OWED } };
+      : { link: settledAs(event) };
   }
   if (event.end === (link.writtenEnd ?? link.end)) {
     return {
@@ -121,6 +147,6 @@ export const merge = (linked, event, now) => {
 
 /** The same, for an event that the calendar no longer has. */
 export const mergeAbsence = ({ booking }) => ({
-  booking: isHeld(booking) ? { status: 'cancelled', releaseAt: null } : {},
+  booking: isHeld(booking) ? CANCELLED : {},
   link: { absence: isHeld(booking) ? 'withdrawn' : 'freed', ...NOTHING_OWED },
 });

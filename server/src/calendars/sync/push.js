@@ -79,7 +79,7 @@ const write = async (turn, read, { booking, link }) => {
     }
   }
   await turn.provider.free(turn.calendar, event, COMMENTS[booking.status]);
-  return { absence: 'freed' };
+  return { absence: 'freed', unseenSince: turn.clock.now() };
 };
 
 // The booking may have changed again meanwhile; then it stays pending.
@@ -119,6 +119,7 @@ export const push = async (turn, read) => {
     .sort((a, b) => rank(a) - rank(b) || a.link.start - b.link.start);
   let failure;
   let writes = 0;
+  let hasWritten = false;
   for (const linked of waiting) {
     const { link } = linked;
     if (writes === WRITES_PER_TURN) {
@@ -130,9 +131,14 @@ export const push = async (turn, read) => {
         continue;
       }
       await record(turn, link, changes);
+      hasWritten = true;
     } catch (error) {
       if (!(error instanceof CalendarError)) {
         throw error;
+      }
+      // A series has one ETag, which our own last write may have changed.
+      if (error.status === 412 && hasWritten) {
+        return { failure, hasMore: true };
       }
       failure = error;
       const isHistory = link.end < read.window.from;

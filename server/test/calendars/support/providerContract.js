@@ -47,7 +47,9 @@ export const providerContract = ({ test, expect }, open) => {
       await add({ ...MEETING, state });
     }
     expect(await read()).toMatchObject({
-      events: [{ ...details, bookingId: null, isAllDay: false }],
+      events: [
+        { ...details, bookingId: null, isAllDay: false, isRecurring: false },
+      ],
       problems: [],
     });
   });
@@ -90,7 +92,7 @@ export const providerContract = ({ test, expect }, open) => {
       '03-02 09:00/03-02 09:20',
       '03-04 09:00/03-04 10:00',
     ]);
-    expect((await on(0)).id).toBe(first.id);
+    expect(await on(0)).toMatchObject({ id: first.id, isRecurring: true });
   });
 
   scenario('does not overwrite a newer edit', async calendar => {
