@@ -48,7 +48,7 @@ test('an admin adds, imports, edits and deletes desks', async ({
   ).toBeVisible();
 
   await choose('Window', 'Edit');
-  await page.getByLabel('Zone', { exact: true }).fill('east wing');
+  await page.getByLabel('Zone (optional)').fill('east wing');
   await button('Save').click();
   await expect(
     page.getByRole('row', { name: 'Window Floor -1, east wing Lisbon' }),

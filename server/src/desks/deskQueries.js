@@ -8,7 +8,7 @@ export const selectDesks = sql => sql`
 /** The condition on `selectDesks` for a list's `siteId` and `search`. */
 export const matchesFilter = (sql, { siteId, search = '' }) => sql`
   (${!siteId} or d.site_id = ${siteId})
-  and strpos(lower(concat_ws(' ', d.name, d.zone, s.name)), lower(${search.trim()})) > 0`;
+  and matches(${search}, concat_ws(' ', d.name, d.zone, s.name))`;
 
 /** Today's date in the `timezone` of the row at hand. */
 export const siteToday = (sql, now) =>

@@ -28,12 +28,12 @@ const readLanguage = async ({ db, caller }, speechUrl) => {
       from kiosks k join tenants t on t.id = k.tenant_id
       where k.id = ${caller.kioskId}`,
   );
-  const { voiceEnabled, language } = found(rows, 'kiosk');
+  const { voiceEnabled, language } = found(rows, 'tablet');
   if (!speechUrl) {
     throw new Problem(409, 'voice_off', 'This server has no SPEECH_URL.');
   }
   if (!voiceEnabled) {
-    throw new Problem(409, 'voice_off', 'Voice is off for this kiosk.');
+    throw new Problem(409, 'voice_off', 'Voice is off for this tablet.');
   }
   return language;
 };

@@ -39,9 +39,9 @@ describe('admins', () => {
       'free',
       'free',
     ]);
-    expect(await listed(tenant.api, '/desks?search=EAST', 'name')).toEqual([
-      'Window',
-    ]);
+    expect(await listed(tenant.api, '/desks?search=EAST+main', 'name')).toEqual(
+      ['Window'],
+    );
     expect(
       verdict(await tenant.api.post('/desks', { name: 'window', floor: 1 })),
     ).toBe('409 name_taken');

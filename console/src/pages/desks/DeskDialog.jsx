@@ -1,24 +1,23 @@
-import { NativeSelect, TextInput } from '@mantine/core';
+import { TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { MAX_LENGTH, RANGE } from '@sidelight/rules';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/client.js';
-import { useAll } from '../../api/hooks.js';
 import FormDialog from '../../components/FormDialog.jsx';
 import * as valid from '../../utils/validation.js';
-import { siteOptions } from '../sites/siteOptions.js';
+import { useSiteField } from '../sites/useSiteField.jsx';
 
 const BLANK = { name: '', floor: '', zone: '', siteId: '' };
 
 /** Edits `desk`, or adds one. */
 const DeskDialog = ({ desk, onClose }) => {
   const { t } = useTranslation('rooms');
-  const sites = useAll('/sites').data ?? [];
+  const siteField = useSiteField();
   const form = useForm({
     initialValues: desk ?? BLANK,
     validate: {
       name: valid.requiredText(MAX_LENGTH.name),
-      siteId: sites.length > 1 ? valid.requiredChoice : undefined,
+      siteId: siteField.validate,
       floor: valid.wholeNumber(RANGE.floor),
       zone: valid.optionalText(MAX_LENGTH.zone),
     },
@@ -49,13 +48,7 @@ const DeskDialog = ({ desk, onClose }) => {
       success={({ name }) => t('saved', { name })}
     >
       <TextInput data-autofocus {...field('name')} />
-      {sites.length > 1 && (
-        <NativeSelect
-          data={['', ...siteOptions(sites)]}
-          {...field('siteId')}
-          label={t('fields.site')}
-        />
-      )}
+      {siteField.draw(form)}
       <TextInput {...field('floor')} />
       <TextInput description={t('fields.zoneHint')} {...field('zone')} />
     </FormDialog>

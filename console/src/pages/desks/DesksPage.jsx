@@ -7,7 +7,7 @@ import {
 } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { tenantPath } from '../../api/client.js';
+import { tenantUrl } from '../../api/client.js';
 import { useList } from '../../api/hooks.js';
 import CopyField from '../../components/CopyField.jsx';
 import DataTable from '../../components/DataTable.jsx';
@@ -82,10 +82,7 @@ const DesksPage = () => {
         </MainButton>
       </PageHeader>
       <Card mb="md" p="md">
-        <CopyField
-          label={t('address')}
-          value={`${window.location.origin}${tenantPath}/desk`}
-        />
+        <CopyField label={t('address')} value={`${tenantUrl}/desk`} />
       </Card>
       <DataTable
         label={t('title')}
