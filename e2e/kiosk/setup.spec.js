@@ -123,7 +123,9 @@ test('pairs by phone, the only way offered when the provider cannot ask again', 
 });
 
 const expectLinkRefused = async ({ page, tenant, office }) => {
-  await expect(page.getByText('did not ask for that sign-in')).toBeVisible();
+  await expect(page.getByText('did not ask for that sign-in')).toBeInViewport({
+    ratio: 1,
+  });
   await expect
     .poll(() => tenant.db.read(sql => sql`select action from audit_events`))
     .toContainEqual({ action: 'signIn.refused' });
