@@ -135,11 +135,7 @@ test('check 3 reaches Radicale, and changes there reach the door', async ({
   await expect(page.getByText('until 13:00').first()).toBeVisible();
 });
 
-test('ending and cancelling change single occurrences of a series in Radicale', async ({
-  tenant,
-}) => {
-  const { url, put, files } = await radicale.addCalendar();
-  await put('daily', linesOf({ start: at('10:00'), end: at('11:00') }, 3));
+const linkRoom = async (tenant, url, fields) => {
   const api = tenant.api.ok;
   const { id } = await api.post(
     '/calendar-connections?test=true',
@@ -148,11 +144,21 @@ test('ending and cancelling change single occurrences of a series in Radicale', 
   const room = await tenant.addRoom({
     calendarConnectionId: id,
     calendarResourceId: url,
+    ...fields,
   });
   const sync = async () => {
     await api.post(`/rooms/${room.id}/calendar-sync`);
     return (await api.get(`/rooms/${room.id}/bookings?days=3`)).items;
   };
+  return { api, room, sync };
+};
+
+test('ending and cancelling change single occurrences of a series in Radicale', async ({
+  tenant,
+}) => {
+  const { url, put, files } = await radicale.addCalendar();
+  await put('daily', linesOf({ start: at('10:00'), end: at('11:00') }, 3));
+  const { api, sync } = await linkRoom(tenant, url);
 
   const [first, second, third] = await sync();
   await api.post(`/bookings/${first.id}/end`);
@@ -173,4 +179,35 @@ test('ending and cancelling change single occurrences of a series in Radicale', 
       'DTEND;TZID=Europe/Berlin:20270310T102000',
     ]),
   );
+});
+
+test('a released meeting is declined in Radicale, and returns when it is moved', async ({
+  tenant,
+  time,
+}) => {
+  const { url, put, files } = await radicale.addCalendar();
+  const attendee = 'ATTENDEE;PARTSTAT=ACCEPTED:mailto:rooms@rooms.example';
+  const times = { start: at('10:30'), end: at('11:30') };
+  await put('review', [...linesOf(times), attendee]);
+  const { api, room, sync } = await linkRoom(tenant, url, {
+    checkInRequired: true,
+  });
+  const [{ id }] = await sync();
+
+  await time.advanceTo('10:45');
+  await tenant.book(room, at('11:00'), at('11:15'));
+  await sync();
+  const { data } = (await files()).find(file => file.url.endsWith('review'));
+  expect(data).toContain(attendee.replace('ACCEPTED', 'DECLINED'));
+  expect((await sync())[0]).toMatchObject({ id, status: 'released' });
+
+  await put('review', [
+    ...linesOf({ start: at('14:00'), end: at('15:00') }),
+    ...data.match(/^(ATTENDEE|TRANSP|X-).*/gm),
+  ]);
+  await sync();
+  expect(await api.get(`/bookings/${id}`)).toMatchObject({
+    status: 'scheduled',
+    start: at('14:00'),
+  });
 });

@@ -41,7 +41,7 @@ export const addStatusRoutes = (app, { clock, engine, asTenant }) => {
           select * from (${selectStatuses(sql, clock.now())}) room
           where (${only !== 'attention'} or needs_attention)
             and (${only !== 'stale'} or is_stale)
-            and strpos(lower(name), lower(${search.trim()})) > 0`,
+            and matches(${search}, name)`,
       );
     },
   });

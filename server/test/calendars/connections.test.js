@@ -93,6 +93,27 @@ test('disconnecting leaves the calendar, and reconnecting doubles nothing', asyn
   });
 });
 
+test('a booking cancelled under another calendar stays so on the way back', async () => {
+  const door = await linkRoom(world);
+  const { api, room, resourceId } = door;
+  const relink = async calendarResourceId => {
+    await api.patch(`/rooms/${room.id}`, { calendarResourceId });
+    await door.sync();
+  };
+  const { id } = await door.tenant.book(room, at('12:00'), at('13:00'));
+  await door.sync();
+  const other = world.calendar.addRoom({ name: 'Annexe' });
+  await relink(other);
+  expect(world.calendar.eventsOf(other)).toHaveLength(1);
+
+  await api.delete(`/bookings/${id}`);
+  await door.sync();
+  world.moveTo('09:01');
+  await relink(resourceId);
+  expect(await door.sides()).toEqual({ door: [], calendar: [] });
+  expect(world.calendar.eventsOf(other)).toEqual([]);
+});
+
 test('deleting a room leaves its calendar', async () => {
   const { api, room, book, sync, events } = await linkRoom(world);
   await book('09:00', '09:30');

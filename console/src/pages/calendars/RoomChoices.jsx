@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import NoMatch from '../../components/NoMatch.jsx';
 import SearchField from '../../components/SearchField.jsx';
 import TwoLines from '../../components/TwoLines.jsx';
+import { filterOptions } from '../../utils/filterOptions.js';
 
 const PER_PAGE = 6;
 
@@ -17,9 +18,13 @@ const PER_PAGE = 6;
 const RoomChoices = ({ calendars, rooms, showSites, chosen, onChange }) => {
   const { t } = useTranslation('calendars');
   const [{ search = '', page }, setView] = useState({ page: 1 });
-  const found = calendars.filter(({ name, resourceId }) =>
-    `${name} ${resourceId}`.toLowerCase().includes(search.toLowerCase()),
-  );
+  const found = filterOptions({
+    search,
+    options: calendars.map(each => ({
+      ...each,
+      label: `${each.name} ${each.resourceId}`,
+    })),
+  });
   const isChosen = ({ resourceId }) => Object.hasOwn(chosen, resourceId);
   const taken = new Set(Object.values(chosen));
 
@@ -68,7 +73,8 @@ const RoomChoices = ({ calendars, rooms, showSites, chosen, onChange }) => {
       {isChosen(calendar) && (
         <NativeSelect
           aria-label={t('choose.target', { name: calendar.name })}
-          flex="0 1 20rem"
+          flex="0 1 24rem"
+          styles={{ input: { textOverflow: 'ellipsis' } }}
           ml={32}
           data={targets(calendar)}
           value={chosen[calendar.resourceId]}

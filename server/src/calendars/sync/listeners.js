@@ -39,7 +39,8 @@ const unlink = async (tx, room, now) => {
   // are found by their mark or made anew.
   await tx`
     update calendar_links l set pending = null, push_error = null,
-      event_id = case when b.source = 'calendar' then event_id end
+      event_id = case when b.source = 'calendar' then event_id end,
+      absence = case when b.source = 'calendar' then absence end
     from bookings b where b.id = l.booking_id and l.room_id = ${room.id}
       and (pending is not null or b.source <> 'calendar')`;
 };

@@ -99,10 +99,7 @@ const mergeTimes = (linked, event, now) => {
   // A late check-in must not restore the old times. And a check-in that this
   // change voids is no reason to decline.
   if (booking.status === 'released' && (isMoved || event.end !== link.end)) {
-    return {
-      booking: timesOf(event),
-      link: settledAs(event),
-    };
+    return { booking: timesOf(event), link: settledAs(event) };
   }
   if (isMoved) {
     return isHeld(booking)
