@@ -1,6 +1,6 @@
 import { apiClient } from '../../server/test/support/apiClient.js';
 import { expect, expectAccessible } from '../support/test.js';
-import { button, finish, rowAction, test } from './support.js';
+import { button, finish, goTo, rowAction, test } from './support.js';
 
 test('the name and default language are changed, and not lost on the way', async ({
   page,
@@ -10,7 +10,7 @@ test('the name and default language are changed, and not lost on the way', async
   await visit('/settings');
   await page.getByLabel('Organisation name').fill('Northwind');
   await page.getByLabel('Default language').selectOption('Spanish');
-  await page.getByRole('link', { name: 'Fleet' }).click();
+  await goTo(page, 'Fleet');
   await finish(page.getByRole('dialog'), 'Keep editing');
   await expectAccessible(page);
   await button(page, 'Save').click();
@@ -19,7 +19,7 @@ test('the name and default language are changed, and not lost on the way', async
   expect((await tenant.api.ok.get('/tenant')).defaultLanguage).toBe('es');
 
   await page.getByLabel('Organisation name').fill('Southwind');
-  await page.getByRole('link', { name: 'Fleet' }).click();
+  await goTo(page, 'Fleet');
   await finish(page.getByRole('dialog'), 'Discard');
   await expect(page.getByRole('heading', { name: 'Fleet' })).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { logins } from '../../dev/identity/logins.js';
 import { connectProvider, logIn, signInAt } from '../support/signIn.js';
 import { expect, expectAccessible } from '../support/test.js';
-import { button, rows, test } from './support.js';
+import { button, goTo, rows, test } from './support.js';
 
 const signInLink = page => page.getByRole('link', { name: /^Sign in with/ });
 
@@ -53,7 +53,7 @@ test('only what a person asks for counts as use, and an expired session says so'
   );
 
   const clicked = isBackground('/rooms');
-  await page.getByRole('link', { name: 'Rooms' }).click();
+  await goTo(page, 'Rooms');
   expect(await clicked).toBe(false);
   await expect(page.getByText('Your session has ended')).toBeVisible();
 });

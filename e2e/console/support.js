@@ -21,6 +21,9 @@ export const test = base.extend({
 export const button = (scope, name) =>
   scope.getByRole('button', { name, exact: true });
 
+export const goTo = (page, name) =>
+  page.getByRole('navigation').getByRole('link', { name }).click();
+
 export const rows = scope => scope.locator('tbody').getByRole('row');
 
 export const row = (scope, hasText) => rows(scope).filter({ hasText });
