@@ -35,6 +35,7 @@ export const common = {
   field: {
     required: 'Fill this in.',
     choose: 'Choose one from the list.',
+    link: 'Enter a full address that starts with https://.',
     tooLong: 'Use {{max}} characters or fewer.',
     wholeNumber:
       'Enter a whole number from {{minimum, number}} to {{maximum, number}}.',

@@ -1,3 +1,4 @@
+import { MAX_LENGTH, WEB_LINK } from '@sidelight/rules';
 import i18next from 'i18next';
 
 // Validators for Mantine's `useForm`. Their limits come from @sidelight/rules.
@@ -7,6 +8,10 @@ export const optionalText = max => value =>
 
 export const requiredText = max => value =>
   value.trim() ? optionalText(max)(value) : i18next.t('field.required');
+
+export const requiredLink = value =>
+  requiredText(MAX_LENGTH.url)(value) ??
+  (WEB_LINK.test(value.trim()) ? null : i18next.t('field.link'));
 
 export const requiredChoice = value =>
   value ? null : i18next.t('field.choose');
