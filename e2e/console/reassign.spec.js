@@ -7,6 +7,8 @@ import { at, expect } from '../support/test.js';
 import { finish, row, rowAction, searchAndPick, test } from './support.js';
 
 const reassign = async (page, from, to) => {
+  // A tab in the background draws one frame a second.
+  await page.bringToFront();
   const dialog = await rowAction(page, from, 'Reassign');
   await searchAndPick(dialog, 'New room', to);
   await finish(dialog, 'Reassign');
@@ -48,6 +50,7 @@ test('acceptance check 12: a kiosk reassigned in the console shows the new room 
 
     await visit('/fleet');
     await reassign(page, 'Harbour', 'Orchard');
+    await screen.bringToFront();
     await screen
       .getByRole('button', { name: /Ad-hoc meeting/ })
       .first()

@@ -12,7 +12,6 @@ test('one browser is signed in to two tenants, and they stay apart', async ({
   tenant,
 }) => {
   const other = await stack.addTenant({ slug: `${tenant.slug}-2` });
-  const otherPage = await context.newPage();
   const harbour = await tenant.addRoom({ name: 'Harbour' });
   await other.addRoom({ name: 'Orchard' });
   await connectProvider(stack, tenant);
@@ -23,14 +22,17 @@ test('one browser is signed in to two tenants, and they stay apart', async ({
   await signInLink(page).click();
   await logIn(page);
   await expect(page).toHaveURL(`${tenant.serverUrl}/console/rooms`);
+  const otherPage = await context.newPage();
   await signInAt(otherPage, `${other.serverUrl}/console/rooms/${harbour.id}`);
   await expect(otherPage.getByText('There is no such room.')).toBeVisible();
+  await page.bringToFront();
   await page.reload();
   await expect(rows(page)).toHaveText([/Harbour/]);
 
   await button(page, 'Sign out').click();
   await expect(signInLink(page)).toBeVisible();
   await expect(page.getByText('Your session has ended')).toBeHidden();
+  await otherPage.bringToFront();
   await otherPage.getByRole('link', { name: 'All rooms' }).click();
   await expect(rows(otherPage)).toHaveText([/Orchard/]);
 });
