@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/client.js';
 import FormDialog from '../../components/FormDialog.jsx';
-import { requiredText } from '../../utils/validation.js';
+import { requiredLink, requiredText } from '../../utils/validation.js';
 
 const PROVIDERS = Object.keys(CALENDAR_ACCOUNTS);
 
@@ -24,7 +24,9 @@ const AccountDialog = ({ account, ...props }) => {
 
   const form = useForm({
     initialValues: eachField(PROVIDERS, name => account?.[name] ?? ''),
-    validate: eachField([provider], (_, maxLength) => requiredText(maxLength)),
+    validate: eachField([provider], (name, maxLength) =>
+      name === 'url' ? requiredLink : requiredText(maxLength),
+    ),
   });
 
   const save = values =>

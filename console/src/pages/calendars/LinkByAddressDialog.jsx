@@ -5,7 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { api } from '../../api/client.js';
 import { useAll } from '../../api/hooks.js';
 import FormDialog from '../../components/FormDialog.jsx';
-import { requiredChoice, requiredText } from '../../utils/validation.js';
+import {
+  requiredChoice,
+  requiredLink,
+  requiredText,
+} from '../../utils/validation.js';
 
 /** For a calendar that the account can open but does not list. */
 const LinkByAddressDialog = ({ account, onClose }) => {
@@ -13,9 +17,13 @@ const LinkByAddressDialog = ({ account, onClose }) => {
   const options = useAll('/rooms')
     .data?.filter(room => !room.calendarConnectionId)
     .map(room => ({ value: room.id, label: `${room.name}, ${room.siteName}` }));
+  const isUrl = account.provider === 'caldav';
   const form = useForm({
     initialValues: { roomId: '', address: '' },
-    validate: { roomId: requiredChoice, address: requiredText(MAX_LENGTH.url) },
+    validate: {
+      roomId: requiredChoice,
+      address: isUrl ? requiredLink : requiredText(MAX_LENGTH.url),
+    },
   });
 
   const save = ({ roomId, address }) =>
@@ -41,7 +49,7 @@ const LinkByAddressDialog = ({ account, onClose }) => {
       />
       <TextInput
         label={t('byAddress.address', { context: account.provider })}
-        type={account.provider === 'caldav' ? 'url' : 'email'}
+        type={isUrl ? 'url' : 'email'}
         {...form.getInputProps('address')}
       />
     </FormDialog>
