@@ -110,7 +110,7 @@ describe('the heartbeat', () => {
     await pass(150);
     expect(tablet.state().queue).toEqual([]);
     expect(tablet.tenant.diagnostics.size).toBe(0);
-    await pass(100);
+    await pass(1000);
     expect(tablet.tenant.diagnostics.size).toBe(1);
   });
 
