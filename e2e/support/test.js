@@ -40,7 +40,10 @@ export const test = base.extend({
 });
 
 export const expectAccessible = async page => {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
   expect(
     violations
       .filter(({ impact }) => ['serious', 'critical'].includes(impact))

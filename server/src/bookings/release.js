@@ -18,9 +18,8 @@ export const releaseDue = (tx, room, bookings, now) =>
 export const retimeReleases = async (tx, room, now) => {
   const upcoming = await tx`
     select * from bookings
-    where room_id = ${room.id} and status = 'scheduled' and "end" > ${new Date(
-    now,
-  )}`;
+    where room_id = ${room.id} and status = 'scheduled'
+      and "end" > ${new Date(now)}`;
   await Promise.all(
     upcoming
       .filter(

@@ -43,9 +43,8 @@ export const bookDesk = async (tx, booking, now) => {
   }
   const [saved] = await selectDeskBookings(
     tx,
-    tx`insert into desk_bookings ${tx(
-      booking,
-    )} on conflict do nothing returning *`,
+    tx`insert into desk_bookings
+      ${tx(booking)} on conflict do nothing returning *`,
   );
   if (!saved) {
     throw await explainClash(tx, desk, booking);

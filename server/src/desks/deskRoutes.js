@@ -27,10 +27,8 @@ const requireUnbooked = async (tx, desk, now) => {
     where desk_id = ${desk.id} and status <> 'released'
       and date >= ${localDate(now, desk.timezone)}`;
   if (use.futureBookings > 0) {
-    const detail = `${desk.name} has ${counted(
-      use.futureBookings,
-      'booking',
-    )} from today on.`;
+    const bookings = counted(use.futureBookings, 'booking');
+    const detail = `${desk.name} has ${bookings} from today on.`;
     throw new Problem(409, 'in_use', detail, use);
   }
 };
@@ -74,10 +72,8 @@ export const addDeskRoutes = (app, { clock }) => {
             select status from desk_bookings
             where desk_id = desk.id and status <> 'released'
               and date = ${siteToday(sql, clock.now())}), 'free') as today
-          from (${selectDesks(sql)} where ${matchesFilter(
-          sql,
-          request.query,
-        )}) desk`,
+          from (${selectDesks(sql)}
+            where ${matchesFilter(sql, request.query)}) desk`,
       ),
   });
 

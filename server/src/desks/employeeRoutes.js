@@ -87,7 +87,7 @@ export const addEmployeeRoutes = (app, { clock, secrets }) => {
       params: is.idParams,
       response: { 200: is.object(codeFields) },
     },
-    async handler(request, reply) {
+    async handler(request) {
       const rows = await request.db.read(
         sql =>
           sql`select * from desk_bookings where ${isOwnBooking(sql, request)}`,
@@ -96,7 +96,6 @@ export const addEmployeeRoutes = (app, { clock, secrets }) => {
       if (booking.status === 'released') {
         throw codeRefused('desk_released');
       }
-      reply.header('cache-control', 'no-store');
       return issueCode(secrets, booking, clock.now());
     },
   });

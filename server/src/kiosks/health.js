@@ -20,9 +20,8 @@ export const offlineSweep = {
         tx,
         tx`
           update kiosks set online = false where id in (
-            select id from kiosks where online and offline_at <= ${new Date(
-              now,
-            )}
+            select id from kiosks where online
+              and offline_at <= ${new Date(now)}
             for no key update skip locked)`,
       );
       await Promise.all(

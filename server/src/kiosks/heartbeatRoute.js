@@ -34,9 +34,8 @@ const recordHeartbeat = async (tx, kioskId, report, now) => {
     tx,
     tx`
       update kiosks set
-        last_heartbeat_at = ${at}, online = true, offline_at = ${offlineTime(
-      now,
-    )},
+        last_heartbeat_at = ${at}, online = true,
+        offline_at = ${offlineTime(now)},
         online_since = case when online and offline_at > ${at} then online_since else ${at} end,
         battery_pct = ${batteryPct}, app_version = ${appVersion}, queue_size = ${queueSize},
         last_diagnostic_at = greatest(last_diagnostic_at, ${lastDiagnosticAt}),

@@ -16,7 +16,7 @@ const unlessDone = error => {
   }
 };
 
-const joinTenantRole = async sql => {
+export const joinTenantRole = async sql => {
   const [account] = await sql`
     select pg_has_role('pg_database_owner', 'usage') as is_owner,
       pg_has_role(to_regrole(${TENANT_ROLE})::oid, 'usage') as is_member`;

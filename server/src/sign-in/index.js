@@ -14,9 +14,6 @@ export default shared => {
   const context = { ...shared, xmlThread: createXmlThread() };
   return {
     async routes(app) {
-      app.addHook('onRequest', async (request, reply) => {
-        reply.header('cache-control', 'no-store');
-      });
       await addBrowserRoutes(app, context);
       addTokenRoute(app);
       addTabletRoutes(app, context);
