@@ -75,6 +75,15 @@ test('every refusal says its reason', async () => {
   }
 });
 
+test('a refusal that comes after the screen was left is still shown', async () => {
+  const world = await openScanner();
+  world.backend.switches.latencyMs = 3000;
+  await show(codeOf(bookDesk(world, { status: 'released' })));
+  await press('Back');
+  await pass(3000);
+  expect(screen.getByText('This booking was cancelled')).toBeVisible();
+});
+
 test('offline, a scan is pending and still counts after its code has expired', async () => {
   const world = await openScanner();
   const booking = bookDesk(world);

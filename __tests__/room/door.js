@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pass } from '../support/renderApp';
+import { pass, renderApp } from '../support/renderApp';
 
 export const review = {
   start: '11:00',
@@ -18,3 +18,9 @@ export const tap = async (name, role = 'button') => {
 export const shows = text => screen.queryAllByText(text).length > 0;
 
 export const saved = tenant => [...tenant.bookings.values()];
+
+export const openDetail = async device => {
+  const world = await renderApp({ now: '11:30', bookings: [review], device });
+  await tap(/^Details/);
+  return world;
+};

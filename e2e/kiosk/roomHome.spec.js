@@ -1,5 +1,12 @@
 import { at, expect, expectAccessible, test } from '../support/test.js';
-import { button, HARBOUR, heading, openRoom } from './door.js';
+import {
+  button,
+  fingerOn,
+  HARBOUR,
+  heading,
+  openRoom,
+  rightEndOf,
+} from './door.js';
 
 test('a tap on the timeline opens the nearest meeting, and an idle minute closes it', async ({
   page,
@@ -56,42 +63,33 @@ test.describe('on a touch screen', () => {
     await expect(meeting).toBeInViewport();
   });
 
-  test('a brush or a palm does not end a meeting, and a deliberate tap does', async ({
+  test('a double tap counts once, and only a deliberate tap ends a meeting', async ({
     page,
-    context,
     tenant,
   }) => {
-    const room = await tenant.addRoom(HARBOUR);
-    await tenant.book(room, at('10:00'), at('11:00'));
-    await openRoom(page, tenant, room);
-    await button(page, /^Details/).click();
-    await button(page, 'End now').press('Enter');
-
-    const { x, y } = await button(page, 'End meeting').boundingBox();
-    const input = await context.newCDPSession(page);
-    // Each event carries its own time, so a slow machine cannot stretch a brush.
-    let timestamp = Date.now() / 1000;
-    const touch = async (ms, radius) => {
-      const touchPoints = [
-        { x: x + 100, y: y + 30, radiusX: radius, radiusY: radius },
-      ];
-      await input.send('Input.dispatchTouchEvent', {
-        type: 'touchStart',
-        touchPoints,
-        timestamp: ++timestamp,
-      });
-      await input.send('Input.dispatchTouchEvent', {
-        type: 'touchEnd',
-        touchPoints: [],
-        timestamp: timestamp + ms / 1000,
-      });
+    await openRoom(page, tenant, await tenant.addRoom(HARBOUR));
+    const touch = await fingerOn(page);
+    const doubleTap = async (name, opened) => {
+      const point = await rightEndOf(button(page, name));
+      await touch(point);
+      await expect(heading(page, opened)).toBeVisible();
+      await touch(point, { after: 150 });
     };
 
-    await touch(40, 8);
-    await touch(200, 70);
+    // The second taps land on the timeline, and beside the dialog.
+    await button(page, 'Book now').click();
+    await doubleTap(/^Confirm/, 'Busy');
+    await button(page, /^Details/).click();
+    await doubleTap('End now', 'End this meeting?');
+
+    const end = await rightEndOf(button(page, 'End meeting'));
+    await touch(end, { lasts: 200, radius: 70 });
+    await touch(end, { lasts: 40 });
+    await expect(page.getByRole('dialog').getByRole('alert')).toContainText(
+      'Press a little longer',
+    );
     await expectAccessible(page);
-    await expect(heading(page, 'End this meeting?')).toBeVisible();
-    await touch(120, 8);
+    await touch(end);
     await expect(heading(page, 'Free')).toBeVisible();
   });
 });

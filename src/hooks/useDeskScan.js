@@ -1,8 +1,10 @@
 import { useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { readDeskCode, refuseDeskCode } from '@sidelight/rules';
 import { useActions } from './useActions';
 import { useClock } from './useClock';
 import { useKiosk } from './useKiosk';
+import { useShowTrouble } from './useShowTrouble';
 import { useSyncStatus } from './useSyncStatus';
 
 /** `outcome` is null while scanning, then `checking`, then what the queue answered. */
@@ -10,6 +12,8 @@ export const useDeskScan = () => {
   const { tenant } = useKiosk();
   const { queue } = useSyncStatus();
   const { confirmDesk } = useActions();
+  const navigation = useNavigation();
+  const showTrouble = useShowTrouble();
   const clock = useClock();
   const [outcome, setOutcome] = useState(null);
   // The camera reports a code on every frame, faster than a render can stop it.
@@ -34,7 +38,11 @@ export const useDeskScan = () => {
       if (!hasScanned.current) {
         hasScanned.current = true;
         setOutcome({ status: 'checking' });
-        setOutcome(await judge(text));
+        const answer = await judge(text);
+        setOutcome(answer);
+        if (answer.code && !navigation.isFocused()) {
+          showTrouble({ kind: 'deskConfirm', code: answer.code });
+        }
       }
     },
     scanAgain: () => {

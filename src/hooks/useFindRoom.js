@@ -5,6 +5,7 @@ import { showNotice } from '../components/common';
 import { useActions } from './useActions';
 import { useClock } from './useClock';
 import { useNearbyRooms } from './useNearbyRooms';
+import { useShowTrouble } from './useShowTrouble';
 
 export const slotIn = (room, now, minutes) =>
   nextFreeSlot([], now, minutes, {
@@ -17,20 +18,24 @@ export const useFindRoom = () => {
   const { t } = useTranslation('room');
   const nearby = useNearbyRooms();
   const { create } = useActions();
+  const showTrouble = useShowTrouble();
   const clock = useClock();
   const [booked, setBooked] = useState(null);
 
-  const refuse = (room, code) => {
+  const backToList = () => {
     setBooked(null);
     nearby.refetch();
-    showNotice(
-      code === 'conflict'
-        ? t('find.taken', { name: room.name })
-        : t('notSaved.create'),
-      {
+  };
+
+  const refuse = (room, code) => {
+    backToList();
+    if (code === 'conflict') {
+      showNotice(t('find.taken', { name: room.name }), {
         description: t('find.pickAnother'),
-      },
-    );
+      });
+    } else {
+      showTrouble({ kind: 'create', code });
+    }
   };
 
   const book = async (room, minutes) => {
@@ -38,19 +43,17 @@ export const useFindRoom = () => {
     if (!slot) {
       return refuse(room, 'conflict');
     }
-    setBooked({ room, slot, status: 'sending' });
+    const show = status => setBooked({ room, slot, status });
+    // The queue raises the notice of a late refusal itself.
+    const onLateAnswer = late =>
+      late.status === 'rejected' ? backToList() : show(late.status);
+
+    show('sending');
     const { status, code } = await create(
-      {
-        roomId: room.id,
-        start: slot.start,
-        end: slot.end,
-        title: t('adHocTitle'),
-      },
-      { quiet: true },
+      { ...slot, roomId: room.id, title: t('adHocTitle') },
+      { quiet: true, onLateAnswer },
     );
-    return status === 'rejected'
-      ? refuse(room, code)
-      : setBooked({ room, slot, status });
+    return status === 'rejected' ? refuse(room, code) : show(status);
   };
 
   return { nearby, booked, book };

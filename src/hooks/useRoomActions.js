@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { checkIn, endNow, extend, nextFreeSlot } from '@sidelight/rules';
 import { showHint } from '../components/common';
+import { dotted } from '../utils/dotted';
 import { useActions } from './useActions';
 import { useClock } from './useClock';
+import { useFormat } from './useFormat';
 
 /**
  * The taps that change the room. What is drawn may be a minute old, so each asks
@@ -11,6 +13,7 @@ import { useClock } from './useClock';
 export const useRoomActions = ({ room, bookings, known }) => {
   const { t } = useTranslation('room');
   const actions = useActions();
+  const format = useFormat();
   const clock = useClock();
 
   const unless = (refusal, queue) => {
@@ -41,7 +44,12 @@ export const useRoomActions = ({ room, bookings, known }) => {
       );
     },
     checkIn: booking =>
-      unless(refusalOf(checkIn, booking), () => actions.checkIn(booking)),
+      unless(refusalOf(checkIn, booking), () => {
+        actions.checkIn(booking);
+        // The next meeting's card goes with its button, and would leave no sign.
+        const times = format.range(booking.start, booking.end);
+        showHint(dotted(t('meeting.checkedIn'), times), { tone: 'free' });
+      }),
     extend: (booking, minutes) =>
       unless(refusalOf(extend, booking, minutes), () =>
         actions.extend(booking, minutes),

@@ -7,7 +7,7 @@ import { useReturnHome } from '../hooks/useReturnHome';
 import { useKiosk } from '../hooks/useKiosk';
 import LocaleProvider from '../i18n/LocaleProvider';
 import { colors, ThemeProvider } from '../theme';
-import Notices from './Notices';
+import NoticeProvider from './NoticeProvider';
 import RecoveryBoundary from './RecoveryBoundary';
 import Routes from './Routes';
 import { activity } from './signals';
@@ -39,10 +39,11 @@ const AppNavigator = () => {
               style={styles.app}
               onStartShouldSetResponderCapture={noteTouch}
             >
-              <RecoveryBoundary>
-                <Routes isPaired={isPaired} />
-              </RecoveryBoundary>
-              <Notices />
+              <NoticeProvider>
+                <RecoveryBoundary>
+                  <Routes isPaired={isPaired} />
+                </RecoveryBoundary>
+              </NoticeProvider>
             </View>
           </SafeAreaProvider>
         </GestureHandlerRootView>

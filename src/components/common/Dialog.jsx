@@ -1,8 +1,11 @@
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useOnReturnHome } from '../../hooks/useOnReturnHome';
 import { colors, radii, shadows, spacing, useTheme } from '../../theme';
 import AppText from './AppText';
+import Backdrop from './Backdrop';
 import Button from './Button';
+import NoticeOutlet from './NoticeOutlet';
 
 /**
  * Open while rendered. `actions` are Button props. The back key, a tap outside
@@ -20,12 +23,8 @@ const Dialog = ({ title, message, actions = [], onClose, children }) => {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={styles.scrim}>
-        <View
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={() => onClose()}
-        />
+      <GestureHandlerRootView style={styles.scrim}>
+        <Backdrop onPress={() => onClose()} />
         <View
           style={[
             styles.dialog,
@@ -54,7 +53,8 @@ const Dialog = ({ title, message, actions = [], onClose, children }) => {
             </View>
           )}
         </View>
-      </View>
+        <NoticeOutlet />
+      </GestureHandlerRootView>
     </Modal>
   );
 };

@@ -20,7 +20,7 @@ const EmptyState = ({
   return (
     <View style={[styles.state, { gap: px(spacing.lg) }]}>
       <IconTile icon={icon} tone={tone} size={largeText ? 72 : 112} />
-      <AppText center role="heading" variant={largeText ? 'card' : 'title'}>
+      <AppText center role="heading" variant="title">
         {title}
       </AppText>
       {Boolean(message) && (

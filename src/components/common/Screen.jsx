@@ -11,6 +11,9 @@ import { colors, spacing, useTheme } from '../../theme';
 import AppText from './AppText';
 import Button from './Button';
 
+const variantFor = ({ length }) =>
+  (length > 70 && 'heading') || (length > 32 && 'card') || 'title';
+
 /** The frame of every screen below Room Home. Pass `scroll={false}` around a list. */
 const Screen = ({
   title,
@@ -27,7 +30,6 @@ const Screen = ({
   const { px, largeText } = useTheme();
   const gutter = { paddingHorizontal: px(largeText ? 40 : 72) };
   const edge = px(largeText ? spacing.xl : 44);
-  const longTitle = largeText ? 'button' : 'card';
   const gap = px(spacing.xl);
   const content = [
     gutter,
@@ -55,7 +57,7 @@ const Screen = ({
           <View style={styles.fill}>
             <AppText
               role="heading"
-              variant={title.length > 40 ? longTitle : 'title'}
+              variant={variantFor(title)}
               numberOfLines={3}
             >
               {title}

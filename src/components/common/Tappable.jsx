@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useStrayTapGuard } from '../../hooks/useStrayTapGuard';
 import { activity } from '../../navigation/signals';
-import { showHint } from './notices';
+import { hintOutdated, showHint } from './notices';
 
 /**
  * The base of every control. It cannot be made without a label, and the only
@@ -28,6 +28,7 @@ const Tappable = ({
     if (disabled) {
       showHint(disabledReason);
     } else if (!busy) {
+      hintOutdated.emit();
       onPress();
     }
   };

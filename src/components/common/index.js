@@ -1,4 +1,5 @@
 export { default as AppText } from './AppText';
+export { default as Backdrop } from './Backdrop';
 export { default as Button } from './Button';
 export { default as Card } from './Card';
 export { default as Chip } from './Chip';

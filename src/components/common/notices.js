@@ -2,6 +2,9 @@ import { createSignal } from '../../utils/createSignal';
 
 export const noticeRaised = createSignal();
 
+/** The person has moved on from what the hint answered. */
+export const hintOutdated = createSignal();
+
 let count = 0;
 
 const raise = notice => noticeRaised.emit({ ...notice, key: ++count });

@@ -6,6 +6,7 @@ import { ListRow, Pill } from '../../../components/common';
 import { useFormat } from '../../../hooks/useFormat';
 import { useKiosk } from '../../../hooks/useKiosk';
 import { useNow } from '../../../hooks/useNow';
+import { dotted } from '../../../utils/dotted';
 
 const KioskRow = ({ kiosk }) => {
   const { t } = useTranslation('admin');
@@ -29,7 +30,7 @@ const KioskRow = ({ kiosk }) => {
         icon="tablet"
         tone={online ? 'admin' : 'busy'}
         title={kiosk.roomName}
-        subtitle={facts.filter(Boolean).join(' · ')}
+        subtitle={dotted(...facts)}
       >
         {Number.isFinite(batteryPct) && (
           <Pill

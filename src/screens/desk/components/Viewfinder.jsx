@@ -63,7 +63,7 @@ const Viewfinder = ({ onCode }) => {
       </View>
       <Card style={[styles.guide, { gap: px(spacing.lg) }]}>
         {!largeText && <IconTile icon="cellphone-screenshot" size={80} />}
-        <AppText variant={largeText ? 'heading' : 'card'}>{t('guide')}</AppText>
+        <AppText variant="card">{t('guide')}</AppText>
         <AppText color={colors.secondary}>{t('privacy')}</AppText>
       </Card>
     </View>

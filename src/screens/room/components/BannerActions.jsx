@@ -45,6 +45,7 @@ const BannerActions = ({ status }) => {
         />
         {following && (
           <NextCheckIn
+            key={following.id}
             booking={following}
             onCheckIn={() => checkIn(following)}
           />

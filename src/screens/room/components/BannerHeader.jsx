@@ -29,12 +29,7 @@ const BannerHeader = ({ room, time, color }) => {
         </AppText>
       </View>
       {!largeText && <SyncBadge />}
-      <AppText
-        variant="title"
-        weight="bold"
-        size={largeText ? 36 : 44}
-        color={color}
-      >
+      <AppText variant="title" weight="bold" size={44} color={color}>
         {time}
       </AppText>
     </View>

@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Chip } from '../../../components/common';
 import { useFormat } from '../../../hooks/useFormat';
-import { spacing, useTheme } from '../../../theme';
+import { spacing } from '../../../theme';
 
 /** `takenFrom` is null when it is the stored schedule that ends, not the free time. */
 const DurationChip = ({ chip, takenFrom, ...chipProps }) => {
   const { t } = useTranslation('room');
   const format = useFormat();
-  const { largeText } = useTheme();
   const time = format.time(chip.enabled ? chip.end : takenFrom);
   const [whyNot, reason] = takenFrom
     ? [t('takenFrom', { time }), t('book.tooLong', { time })]
@@ -24,13 +23,13 @@ const DurationChip = ({ chip, takenFrom, ...chipProps }) => {
     >
       {color => (
         <>
-          <AppText variant="display" size={largeText ? 64 : 76} color={color}>
+          <AppText variant="display" size={76} color={color}>
             {chip.minutes}
             <AppText variant="heading" color={color}>
               {` ${t('book.minuteUnit')}`}
             </AppText>
           </AppText>
-          <AppText center variant={largeText ? 'label' : 'body'} color={color}>
+          <AppText center color={color}>
             {caption}
           </AppText>
         </>

@@ -54,7 +54,7 @@ const ExtendChoices = ({
         {EXTEND_MINUTES.map(minutes => (
           <Button
             key={minutes}
-            size={largeText ? 'regular' : 'large'}
+            size="large"
             label={t('extend.button', { minutes })}
             {...outlook(minutes)}
             onPress={() => onExtend(minutes)}
@@ -69,7 +69,7 @@ const ExtendChoices = ({
 const styles = StyleSheet.create({
   section: { gap: spacing.md },
   choices: { flexDirection: 'row' },
-  choice: { flex: 1 },
+  choice: { flex: 1, paddingHorizontal: spacing.md },
 });
 
 export default ExtendChoices;

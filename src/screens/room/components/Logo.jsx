@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import { Mark } from '../../../components/common';
+import { noteTap } from '../../../hooks/useStrayTapGuard';
 import { useTheme } from '../../../theme';
 
 const MARK_SIZE = 40;
@@ -30,6 +31,7 @@ const Logo = ({ color }) => {
           aria-label="Sidelight"
           accessibilityActions={[{ name: 'admin', label: t('actions.admin') }]}
           onAccessibilityAction={openAdmin}
+          onTouchStart={noteTap}
           style={[styles.logo, { width: side, height: side }]}
         >
           <Mark size={MARK_SIZE} color={color} />

@@ -39,7 +39,9 @@ const MeetingCard = ({ booking, status, onCheckIn }) => {
         <View style={styles.wrap}>
           <View style={[styles.words, { flexBasis: font(280) }]}>
             <AppText
-              variant={largeText || title.length > 24 ? 'heading' : 'card'}
+              variant={
+                title.length > (onCheckIn ? 12 : 20) ? 'heading' : 'card'
+              }
               numberOfLines={largeText ? 1 : 2}
             >
               {title}

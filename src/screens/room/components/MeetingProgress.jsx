@@ -66,7 +66,7 @@ const MeetingProgress = ({ booking, status }) => {
       <View style={styles.top}>
         <View aria-live="polite" style={styles.facts}>
           <AppText
-            variant={largeText ? 'card' : 'display'}
+            variant={times.length > 16 ? 'card' : 'display'}
             style={styles.times}
           >
             {times}

@@ -25,7 +25,10 @@ const StatusBanner = ({ status }) => {
   const deadline =
     state !== 'free' && checkInDeadline(t, format, current ?? next);
   const isLongLine = deadline || state === 'unknown';
-  const longLineSize = largeText ? 20 : 28;
+  // Two check-in cards leave room for one line only.
+  const isCrowded = status.awaitingCheckIn.length > 1;
+  const longLineSize = isCrowded ? 20 : 28;
+  const line = statusLine(t, format, status);
 
   return (
     <View
@@ -52,7 +55,9 @@ const StatusBanner = ({ status }) => {
             size={isLongLine ? longLineSize : 32}
             color={onGradient}
           >
-            {dotted(statusLine(t, format, status), deadline)}
+            {deadline && largeText && !isCrowded
+              ? `${line}\n${deadline}`
+              : dotted(line, deadline)}
           </AppText>
         )}
       </View>

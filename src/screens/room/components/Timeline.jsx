@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { HOUR, nearestMeeting } from '@sidelight/rules';
-import { AppText } from '../../../components/common';
+import { AppText, Backdrop } from '../../../components/common';
 import { useFollowingScroll } from '../../../hooks/useFollowingScroll';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors, radii, spacing, useTheme } from '../../../theme';
@@ -74,12 +74,7 @@ const Timeline = ({ entries, day, now, onOpen }) => {
       showsVerticalScrollIndicator={false}
     >
       <View style={[styles.day, { height: yOf(day.end) + row }]}>
-        <View
-          aria-hidden
-          style={styles.grid}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={openNearest}
-        >
+        <Backdrop onPress={openNearest}>
           <HourGrid
             day={day}
             hourHeight={hourHeight}
@@ -102,7 +97,7 @@ const Timeline = ({ entries, day, now, onOpen }) => {
             </View>
             <View style={styles.nowLine} />
           </View>
-        </View>
+        </Backdrop>
         {!entries.some(isAhead) && (
           <AppText
             center
@@ -131,14 +126,6 @@ const Timeline = ({ entries, day, now, onOpen }) => {
 
 const styles = StyleSheet.create({
   day: { marginRight: spacing.sm },
-  grid: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
-    pointerEvents: 'box-only',
-  },
   empty: { position: 'absolute', right: 0 },
   lanes: { flex: 1, pointerEvents: 'box-none' },
   now: {

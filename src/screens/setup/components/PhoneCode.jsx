@@ -6,7 +6,7 @@ import { colors, radii, spacing, useTheme } from '../../../theme';
 
 const PhoneCode = ({ url, userCode }) => {
   const { t } = useTranslation('setup');
-  const { palette, px, largeText } = useTheme();
+  const { palette, px } = useTheme();
 
   return (
     <View style={[styles.row, { gap: px(20) }]}>
@@ -19,7 +19,7 @@ const PhoneCode = ({ url, userCode }) => {
             center
             testID="user-code"
             variant="card"
-            size={largeText ? 30 : 40}
+            size={40}
             color={palette.strong}
           >
             {userCode}

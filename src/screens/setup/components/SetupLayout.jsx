@@ -44,7 +44,7 @@ const SetupLayout = ({ step, tenant, admin, onBack, children }) => {
             </AppText>
           </View>
           <View style={{ gap: px(largeText ? spacing.md : 36) }}>
-            <AppText role="heading" variant="title" size={largeText ? 30 : 46}>
+            <AppText role="heading" variant="title" size={largeText ? 34 : 46}>
               {t(`${step}.title`)}
             </AppText>
             <View role="list" style={{ gap: px(spacing.md) }}>
