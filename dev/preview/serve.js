@@ -7,13 +7,7 @@ const BASE = '/kiosk/';
 const APP_SCHEME = 'app.sidelight.kiosk:';
 const PAGES = ['index.html', 'screen.html', 'link.html', 'settings.html'];
 
-// react-native-web writes its styles inline, which the server's own policy forbids.
-const ROUTE = {
-  helmet: false,
-  logLevel: 'warn',
-  schema: { hide: true },
-  config: { access: ['public'], rateLimit: false },
-};
+const ROUTE = { schema: { hide: true }, config: { access: ['public'] } };
 
 const here = path => fileURLToPath(new URL(path, import.meta.url));
 

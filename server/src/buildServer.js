@@ -1,5 +1,4 @@
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import featureList from './features.js';
 import { enforceAccess, requireDeclaredAccess } from './platform/access.js';
@@ -17,12 +16,18 @@ import { acceptEmptyBodies, validationOptions } from './platform/validation.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
 
+// Pages get helmet. An answer in JSON needs only these.
+const API_HEADERS = {
+  'cache-control': 'no-store',
+  'referrer-policy': 'no-referrer',
+  'x-content-type-options': 'nosniff',
+};
+
 const addRoutes = async (app, { context, pool }, features) => {
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => Promise.reject(notFound('route')));
   acceptEmptyBodies(app);
   await app.register(cookie);
-  await app.register(helmet);
 
   for (const feature of features) {
     await feature.rootRoutes?.(app);
@@ -40,6 +45,10 @@ const addRoutes = async (app, { context, pool }, features) => {
   );
   await app.register(
     async scope => {
+      scope.addHook('onRequest', (request, reply, done) => {
+        reply.headers(API_HEADERS);
+        done();
+      });
       identifyRequests(scope, context.identify);
       await registerRateLimits(scope, context);
       scope.addHook('onRequest', enforceAccess(context.settings));

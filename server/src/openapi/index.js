@@ -1,3 +1,4 @@
+import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import { declarePublic } from '../platform/access.js';
@@ -20,6 +21,7 @@ export default ({ settings }) => ({
     await root.register(swagger, documentOptions(settings));
     await root.register(async app => {
       declarePublic(app);
+      await app.register(helmet);
       await app.register(swaggerUi, REFERENCE);
       app.get(
         '/openapi.json',

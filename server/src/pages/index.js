@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 
 const BUILT_CONSOLE = fileURLToPath(
@@ -55,6 +56,7 @@ const sendPage = async (reply, file) => {
 export default ({ consoleDir = BUILT_CONSOLE }) => ({
   async rootRoutes(root) {
     await root.register(async app => {
+      await app.register(helmet);
       await app.register(fastifyStatic, {
         root: resolve(consoleDir, 'assets'),
         serve: false,

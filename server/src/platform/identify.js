@@ -86,8 +86,7 @@ export const identifyRequests = (app, identify) => {
   for (const name of ['tenant', 'caller', 'db', 'refusal', 'forget']) {
     app.decorateRequest(name, null);
   }
-  app.addHook('onRequest', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
+  app.addHook('onRequest', async request => {
     const { access } = request.routeOptions.config;
     const token = presentedToken(request, access);
     // A page that refreshes itself must not keep an idle session alive.

@@ -1,4 +1,5 @@
 import { LogController } from 'fastify';
+import { LRUCache } from 'lru-cache';
 
 const TENANT_PATH = /^\/t\/([a-z0-9-]{1,40})(?:[/?]|$)/;
 
@@ -11,12 +12,18 @@ const describeError = ({ name, code, message, stack }) => ({
 });
 
 /** Fastify options: a request's lines name its tenant, and never its address. */
-export const loggingOptions = pinoOptions => ({
-  logger: { ...pinoOptions, serializers: { err: describeError } },
-  logController: new LogController({ disableRequestLogging: true }),
-  childLoggerFactory: (logger, bindings, options, request) =>
-    logger.child(
-      { ...bindings, tenant: TENANT_PATH.exec(request.url)?.[1] },
-      options,
-    ),
-});
+export const loggingOptions = pinoOptions => {
+  const loggers = new LRUCache({
+    max: 10_000,
+    memoMethod: (tenant, stale, { context: logger }) =>
+      logger.child({ tenant }),
+  });
+  return {
+    logger: { ...pinoOptions, serializers: { err: describeError } },
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory(logger, bindings, options, request) {
+      const tenant = TENANT_PATH.exec(request.url)?.[1];
+      return tenant ? loggers.memo(tenant, { context: logger }) : logger;
+    },
+  };
+};
