@@ -1,12 +1,12 @@
 import { Checkbox, SimpleGrid, Switch, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
-import { MAX_LENGTH, WEB_LINK, WEBHOOK_EVENTS } from '@sidelight/rules';
+import { WEBHOOK_EVENTS } from '@sidelight/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/client.js';
 import FormDialog from '../../components/FormDialog.jsx';
 import SecretDialog from '../../components/SecretDialog.jsx';
-import { requiredText } from '../../utils/validation.js';
+import { requiredLink } from '../../utils/validation.js';
 
 const BLANK = { url: '', events: WEBHOOK_EVENTS, active: true };
 
@@ -18,9 +18,7 @@ const WebhookDialog = ({ webhook = BLANK, onClose }) => {
     initialValues: { url, events, active },
     transformValues: values => ({ ...values, url: values.url.trim() }),
     validate: {
-      url: value =>
-        requiredText(MAX_LENGTH.url)(value) ??
-        (WEB_LINK.test(value.trim()) ? null : t('urlInvalid')),
+      url: requiredLink,
       events: chosen => (chosen.length > 0 ? null : t('eventsMissing')),
     },
   });

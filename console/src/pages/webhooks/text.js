@@ -6,7 +6,6 @@ export const text = {
   saved: 'Webhook saved.',
   url: 'Receiver address',
   urlHint: 'Each event is posted here as signed JSON.',
-  urlInvalid: 'Enter a full address that starts with https://.',
   events: 'Events',
   eventsMissing: 'Choose at least one event.',
   allEvents: 'All events',
