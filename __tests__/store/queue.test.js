@@ -200,6 +200,23 @@ describe('a caller that shows rejections itself', () => {
     expect(tablet.tenant.diagnostics.size).toBe(1);
   });
 
+  test('hears a late answer once, and only if its outcome was pending', async () => {
+    const tablet = await startKiosk();
+    const onLateAnswer = jest.fn();
+    tablet.backend.switches.forceConflict = true;
+    await tablet.book(15, { quiet: true, onLateAnswer });
+    await tablet.setNetwork(false);
+    await tablet.book(15, { quiet: true, onLateAnswer });
+    await pass(MINUTE);
+    expect(onLateAnswer).not.toHaveBeenCalled();
+
+    await tablet.setNetwork(true);
+    expect(onLateAnswer.mock.calls).toMatchObject([[{ code: 'conflict' }]]);
+    expect(tablet.state().notices).toMatchObject([
+      { tappedAt: toIso(at('10:00')) },
+    ]);
+  });
+
   test('does not silence one that comes after it stopped waiting', async () => {
     const tablet = await startKiosk();
     Object.assign(tablet.backend.switches, {

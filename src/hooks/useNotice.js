@@ -4,8 +4,8 @@ import { noticeDismissed } from '../store/slices/noticesSlice';
 
 /**
  * The oldest notice, kept across restarts until dismissed. Its `type` is
- * rejected or abandoned (with the action's `kind`, and the problem's `code` and
- * `detail`), storage_full or storage_damaged.
+ * rejected or abandoned (with the action's `kind` and `tappedAt`, and the
+ * problem's `code` and `detail`), storage_full or storage_damaged.
  */
 export const useNotice = () => {
   const dispatch = useDispatch();

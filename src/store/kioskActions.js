@@ -17,6 +17,7 @@ const target = booking => ({
  * once, and resolves to { status: 'confirmed', data }, { status: 'rejected',
  * code, detail } or, if the server does not answer soon, { status: 'pending' }.
  * With `{ quiet: true }` a rejection that reaches the caller raises no notice.
+ * `onLateAnswer(outcome)` hears the answer that follows a pending outcome.
  */
 export const createKioskActions = ({ store, clock, outcomes, onQueued }) => {
   const enqueue = (kind, payload, options) => {
@@ -28,6 +29,9 @@ export const createKioskActions = ({ store, clock, outcomes, onQueued }) => {
       const createdAt = toIso(clock.now());
       store.dispatch(actionQueued({ localId, kind, payload, createdAt }));
       onQueued();
+    }
+    if (options?.onLateAnswer) {
+      outcomes.onLateAnswer(localId, options.onLateAnswer);
     }
     return selectIsOffline(state)
       ? Promise.resolve(PENDING)

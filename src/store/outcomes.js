@@ -5,11 +5,17 @@ export const PENDING = { status: 'pending' };
 /** Lets whoever queued an action wait a moment for the server's answer. */
 export const createOutcomes = timers => {
   const waiting = new Map();
+  const lateListeners = new Map();
 
   /** Returns whether the caller took it upon itself to show this outcome. */
   const settle = (localId, outcome) => {
     const waiter = waiting.get(localId);
+    const onLateAnswer = lateListeners.get(localId);
+    if (outcome !== PENDING) {
+      lateListeners.delete(localId);
+    }
     if (!waiter) {
+      onLateAnswer?.(outcome);
       return false;
     }
     waiting.delete(localId);
@@ -32,6 +38,8 @@ export const createOutcomes = timers => {
       }
       return waiting.get(localId).promise;
     },
+
+    onLateAnswer: (localId, listener) => lateListeners.set(localId, listener),
 
     stopWaiting: () => [...waiting.keys()].forEach(id => settle(id, PENDING)),
   };

@@ -47,7 +47,14 @@ export const reportOfDrop = ({ queue, action, type, error, now }) => {
   const { code, detail } = error;
   return {
     localIds: dropped.map(each => each.localId),
-    notice: { id: action.localId, type, kind: action.kind, code, detail },
+    notice: {
+      id: action.localId,
+      type,
+      kind: action.kind,
+      tappedAt: action.createdAt,
+      code,
+      detail,
+    },
     diagnostics: dropped.map(each =>
       toDiagnostic({
         id: each.localId,
