@@ -1,5 +1,6 @@
 import { HOUR, MINUTE } from '@sidelight/rules';
 import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import escape from 'escape-html';
 
 const STYLE = `
   body { font: 15px system-ui; color: #111827; background: #f7f8fd;
@@ -10,9 +11,6 @@ const STYLE = `
   label { display: grid; gap: .25rem; color: #566072 }
   input, button { font: inherit; padding: .4rem }
   [aria-current] { font-weight: 700; text-decoration: none; color: inherit }`;
-
-const escape = text =>
-  String(text).replace(/[&<>"]/g, mark => `&#${mark.charCodeAt(0)};`);
 
 const pathOf = room => `/rooms/${encodeURIComponent(room.resourceId)}`;
 

@@ -2,7 +2,7 @@ import { setSignOn } from '../../server/src/sign-in/operator.js';
 import {
   isSignedBy,
   startReceiver,
-} from '../../server/test/webhooks/receiver.js';
+} from '../../server/test/support/receiver.js';
 import { signInAt } from '../support/signIn.js';
 import { at, expect, expectAccessible, test } from '../support/test.js';
 

@@ -1,5 +1,5 @@
 import { COOKIE_NAMES } from '../../server/src/platform/credentials.js';
-import { TODAY, TOMORROW, officeOf } from '../../server/test/desks/office.js';
+import { TODAY, TOMORROW, officeOf } from '../../server/test/support/desks.js';
 import { expect, expectAccessible, test } from '../support/test.js';
 
 const openAs = async (page, { credential, baseUrl }, path) => {

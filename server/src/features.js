@@ -3,7 +3,6 @@ import audit from './audit/index.js';
 import bookings from './bookings/index.js';
 import calendars from './calendars/index.js';
 import desks from './desks/index.js';
-import imports from './imports/index.js';
 import kiosks from './kiosks/index.js';
 import live from './live/index.js';
 import openapi from './openapi/index.js';
@@ -34,7 +33,6 @@ export default [
   apiKeys,
   audit,
   rooms,
-  imports,
   bookings,
   kiosks,
   live,

@@ -1,4 +1,4 @@
-import { audit } from '../audit/audit.js';
+import { audit } from '../platform/audit.js';
 import { issueCredential } from '../platform/credentials.js';
 
 export const createApiKey = async (tx, by, { name, readOnly = false }) => {

@@ -1,4 +1,4 @@
-import { audit } from '../audit/audit.js';
+import { audit } from '../platform/audit.js';
 import { revokeCredentials } from '../platform/credentials.js';
 import { pageByName, pageOf, pageQuery } from '../platform/paging.js';
 import { found } from '../platform/problems.js';

@@ -9,8 +9,8 @@ import {
   statusAt,
   toMs,
 } from '@sidelight/rules';
-import { audit } from '../audit/audit.js';
 import { mayAct, mayBook, requireReach } from '../kiosks/reach.js';
+import { audit } from '../platform/audit.js';
 import { Problem, found, invalid } from '../platform/problems.js';
 import { lockRoom } from '../rooms/roomQueries.js';
 import { selectTouching } from './bookingQueries.js';

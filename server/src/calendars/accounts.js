@@ -1,9 +1,10 @@
 import { CALENDAR_ACCOUNTS } from '@sidelight/rules';
 import { LRUCache } from 'lru-cache';
 import { invalid } from '../platform/problems.js';
+import { requireUsableUrl } from '../platform/usableUrl.js';
 import { createProvider } from './providers/index.js';
 
-const PURPOSE = 'calendar';
+const SECRET_PURPOSE = 'calendar';
 
 const checkFields = ({ provider, ...given }) => {
   const names = Object.keys(CALENDAR_ACCOUNTS[provider].fields);
@@ -18,11 +19,7 @@ export const toConnection = ({ secrets, outbound }, tenantId, account) => {
   const { secret: secretField } = CALENDAR_ACCOUNTS[account.provider];
   const { provider, [secretField]: secret, ...settings } = account;
   if (settings.url) {
-    try {
-      outbound.checkUrl(settings.url);
-    } catch (error) {
-      throw invalid(error.message);
-    }
+    requireUsableUrl(outbound, settings.url);
   }
   return {
     tenantId,
@@ -30,7 +27,7 @@ export const toConnection = ({ secrets, outbound }, tenantId, account) => {
     name:
       settings.directoryId ?? settings.userEmail ?? new URL(settings.url).host,
     settings,
-    sealedSecret: secrets.seal(tenantId, PURPOSE, secret),
+    sealedSecret: secrets.seal(tenantId, SECRET_PURPOSE, secret),
   };
 };
 
@@ -40,7 +37,11 @@ export const createProviderCache = (context, threads) => {
     max: 5000,
     memoMethod(_key, _stale, { context: connection }) {
       const { tenantId, provider, settings, sealedSecret } = connection;
-      const secret = context.secrets.open(tenantId, PURPOSE, sealedSecret);
+      const secret = context.secrets.open(
+        tenantId,
+        SECRET_PURPOSE,
+        sealedSecret,
+      );
       return createProvider(
         { provider, ...settings, [CALENDAR_ACCOUNTS[provider].secret]: secret },
         { ...context, onThread: threads.forTenant(tenantId) },

@@ -1,5 +1,5 @@
-import { audit } from '../audit/audit.js';
 import { MANAGERS, READERS } from '../platform/access.js';
+import { audit } from '../platform/audit.js';
 import { pageByName, pageOf, pageQuery } from '../platform/paging.js';
 import { found, invalid } from '../platform/problems.js';
 import * as is from '../platform/schemas.js';

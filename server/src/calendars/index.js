@@ -7,10 +7,10 @@ import { createEngine } from './sync/engine.js';
 import { IS_UNLEASED } from './sync/leases.js';
 import { followRoom, queuePush } from './sync/listeners.js';
 
-export default platform => {
+export default shared => {
   const threads = createCaldavThreads();
-  const providerFor = createProviderCache(platform, threads);
-  const context = { ...platform, providerFor };
+  const providerFor = createProviderCache(shared, threads);
+  const context = { ...shared, providerFor };
   const engine = createEngine(context);
   return {
     routes(app) {

@@ -1,11 +1,12 @@
-import { audit } from '../audit/audit.js';
 import { MANAGERS } from '../platform/access.js';
+import { audit } from '../platform/audit.js';
 import { pageOf } from '../platform/paging.js';
 import { Problem, found } from '../platform/problems.js';
 import * as is from '../platform/schemas.js';
 import { lockRoom } from '../rooms/roomQueries.js';
-import { findSite, saveRoom } from '../rooms/saveRoom.js';
+import { saveRoom } from '../rooms/saveRoom.js';
 import { roomSchema } from '../rooms/schemas.js';
+import { findSite } from '../rooms/siteQueries.js';
 import { offeredRooms } from './offeredRooms.js';
 import { linkSchema, offeredRoomSchema, tags } from './schemas.js';
 

@@ -1,11 +1,11 @@
 import { MAX_LENGTH, localDate } from '@sidelight/rules';
-import { audit } from '../audit/audit.js';
 import { MANAGERS, READERS } from '../platform/access.js';
+import { audit } from '../platform/audit.js';
+import { counted } from '../platform/counted.js';
 import { idempotencyHeaders, transactOnce } from '../platform/idempotency.js';
 import { pageByName, pageOf, pageQuery } from '../platform/paging.js';
 import { Problem, found } from '../platform/problems.js';
 import * as is from '../platform/schemas.js';
-import { counted } from '../rooms/names.js';
 import {
   lockDesk,
   matchesFilter,

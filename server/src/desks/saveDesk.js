@@ -1,5 +1,5 @@
-import { explainTakenName } from '../rooms/names.js';
-import { findSite } from '../rooms/saveRoom.js';
+import { explainTakenName } from '../platform/takenNames.js';
+import { findSite } from '../rooms/siteQueries.js';
 
 /** Creates a desk, or changes `before`. A new desk without a siteId joins the first site. */
 export const saveDesk = async (tx, { before, changes }) => {

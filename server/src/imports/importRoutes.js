@@ -1,9 +1,9 @@
 import { IMPORT_LIMITS } from '@sidelight/rules';
-import { audit } from '../audit/audit.js';
 import { MANAGERS } from '../platform/access.js';
+import { audit } from '../platform/audit.js';
+import { counted } from '../platform/counted.js';
 import { invalid } from '../platform/problems.js';
 import * as is from '../platform/schemas.js';
-import { counted } from '../rooms/names.js';
 import { OUTCOMES, planImport } from './planImport.js';
 import { readTable } from './readTable.js';
 

@@ -4,8 +4,9 @@ import {
   MAX_LENGTH,
   MAX_PAGE_SIZE,
 } from '@sidelight/rules';
-import { audit } from '../audit/audit.js';
 import { MANAGERS, READERS } from '../platform/access.js';
+import { audit } from '../platform/audit.js';
+import { counted } from '../platform/counted.js';
 import {
   pageByNewest,
   pageOf,
@@ -15,7 +16,6 @@ import {
 } from '../platform/paging.js';
 import { forbidden, found, notFound } from '../platform/problems.js';
 import * as is from '../platform/schemas.js';
-import { counted } from '../rooms/names.js';
 import { reconfigureKiosks, selectKiosks } from './kiosks.js';
 import { diagnosticSchema, kioskFields, settingFields } from './schemas.js';
 

@@ -1,5 +1,5 @@
-import { audit } from '../audit/audit.js';
 import { MANAGERS, READERS } from '../platform/access.js';
+import { audit } from '../platform/audit.js';
 import { issueCredential, revokeCredentials } from '../platform/credentials.js';
 import { accessRefused, forbidden, found } from '../platform/problems.js';
 import * as is from '../platform/schemas.js';

@@ -2,12 +2,13 @@ import { readFile } from 'node:fs/promises';
 import { MAX_LENGTH } from '@sidelight/rules';
 import { InvalidArgumentError, program } from 'commander';
 import { createApiKey } from '../api-keys/createApiKey.js';
-import { OPERATOR } from '../audit/audit.js';
 import { previewCalendar } from '../calendars/preview.js';
+import { OPERATOR } from '../platform/audit.js';
 import { SetupError } from '../platform/settings.js';
 import { setSignOn } from '../sign-in/operator.js';
-import { printing, showTable, withTenant } from './support.js';
+import { printing, showTable } from './printing.js';
 import { addTenantCommands } from './tenantCommands.js';
+import { withTenant } from './withPlatform.js';
 
 const readName = text => {
   if (!text.trim() || text.length > MAX_LENGTH.name) {

@@ -4,8 +4,9 @@ import { SetupError, tenantUrl } from '../platform/settings.js';
 import { createSetupLink } from '../sign-in/operator.js';
 import { createTenant } from '../tenants/createTenant.js';
 import { exportTenant } from './exportTenant.js';
-import { printing, showTable, withPlatform, withTenant } from './support.js';
+import { printing, showTable } from './printing.js';
 import { deleteTenant, listTenants, setSuspended } from './tenantLifecycle.js';
+import { withPlatform, withTenant } from './withPlatform.js';
 
 const invite = async (context, tenant) => ({
   id: tenant.id,

@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
-import { OPERATOR, audit } from '../audit/audit.js';
 import { offlineTime } from '../kiosks/health.js';
+import { OPERATOR, audit } from '../platform/audit.js';
 
 const DEADLOCK = '40P01';
 const JOB_GRACE = 5000;

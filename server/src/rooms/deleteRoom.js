@@ -1,8 +1,8 @@
-import { audit } from '../audit/audit.js';
 import { CANCELLED, saveBooking } from '../bookings/saveBooking.js';
 import { unpairKiosks } from '../kiosks/kiosks.js';
+import { audit } from '../platform/audit.js';
+import { counted } from '../platform/counted.js';
 import { Problem } from '../platform/problems.js';
-import { counted } from './names.js';
 import { lockRoom } from './roomQueries.js';
 
 const selectComing = (tx, room, now) => tx`

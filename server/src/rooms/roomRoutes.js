@@ -1,6 +1,6 @@
 import { MAX_LENGTH } from '@sidelight/rules';
-import { audit } from '../audit/audit.js';
 import { MANAGERS, READERS } from '../platform/access.js';
+import { audit } from '../platform/audit.js';
 import { pageByName, pageOf, pageQuery } from '../platform/paging.js';
 import * as is from '../platform/schemas.js';
 import { deleteRoom } from './deleteRoom.js';

@@ -1,16 +1,9 @@
 import { DEFAULT_RELEASE_MINUTES } from '@sidelight/rules';
 import { retimeReleases } from '../bookings/release.js';
 import { reconfigureKiosks } from '../kiosks/kiosks.js';
-import { found, invalid } from '../platform/problems.js';
-import { explainTakenName } from './names.js';
-
-export const findSite = async (tx, siteId) =>
-  found(
-    await tx`
-      select id, name, timezone from sites
-      where ${!siteId} or id = ${siteId} order by created_at limit 1`,
-    'site',
-  );
+import { invalid } from '../platform/problems.js';
+import { explainTakenName } from '../platform/takenNames.js';
+import { findSite } from './siteQueries.js';
 
 // Stricter settings count from now, so that they release no running meeting.
 const isStricter = (before, after) =>

@@ -1,10 +1,10 @@
-import { audit } from '../audit/audit.js';
 import { reconfigureKiosks } from '../kiosks/kiosks.js';
 import { MANAGERS, READERS } from '../platform/access.js';
+import { audit } from '../platform/audit.js';
 import { pageByName, pageOf, pageQuery } from '../platform/paging.js';
 import { Problem, found } from '../platform/problems.js';
 import * as is from '../platform/schemas.js';
-import { explainTakenName } from './names.js';
+import { explainTakenName } from '../platform/takenNames.js';
 import { readZone } from './zones.js';
 
 const tags = ['Sites'];

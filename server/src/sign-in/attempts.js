@@ -7,9 +7,9 @@ import { protocols } from './protocols/index.js';
 import { ATTEMPT_LIFETIME_MS } from './protocols/times.js';
 import { expired, failed } from './refusal.js';
 import { readSamlKey } from './settings/samlKey.js';
-import { CLIENT_SECRET, refreshProvider } from './settings/settingsStore.js';
+import { SECRET_PURPOSE, refreshProvider } from './settings/settingsStore.js';
 
-const CHECKS = 'sign-in checks';
+const CHECKS_PURPOSE = 'sign-in checks';
 const BROWSER_COOKIE = 'sidelight_sign_in';
 
 const connect = (context, { tenant, db, ip }, settings) => ({
@@ -21,7 +21,7 @@ const connect = (context, { tenant, db, ip }, settings) => ({
   adminClaim: settings.adminClaim,
   clientSecret:
     settings.sealedSecret &&
-    context.secrets.open(tenant.id, CLIENT_SECRET, settings.sealedSecret),
+    context.secrets.open(tenant.id, SECRET_PURPOSE, settings.sealedSecret),
   signingKey: () => readSamlKey(context, db),
 });
 
@@ -59,7 +59,7 @@ export const beginAttempt = async (context, reply, settings, fields) => {
       : markBrowser(request, reply),
     sealedChecks: context.secrets.seal(
       request.tenant.id,
-      CHECKS,
+      CHECKS_PURPOSE,
       JSON.stringify(checks),
     ),
   };
@@ -107,7 +107,7 @@ export const verifyAnswer = async (
   }
   const checks = context.secrets.open(
     request.tenant.id,
-    CHECKS,
+    CHECKS_PURPOSE,
     attempt.sealedChecks,
   );
   return protocols[protocol].finish(

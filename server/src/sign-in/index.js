@@ -4,7 +4,7 @@ import { addApproverRoutes } from './phone/approverRoutes.js';
 import { addTabletRoutes } from './phone/tabletRoutes.js';
 import { createXmlThread } from './protocols/xmlThread.js';
 import { addSessionRoutes } from './sessionRoutes.js';
-import { addSamlKeyRoutes } from './settings/samlKey.js';
+import { addSamlKeyRoutes } from './settings/samlKeyRoutes.js';
 import { addSettingsRoutes } from './settings/settingsRoutes.js';
 import { addSetupRoute } from './settings/setupLink.js';
 

@@ -1,4 +1,4 @@
-import { OPERATOR } from '../audit/audit.js';
+import { OPERATOR } from '../platform/audit.js';
 import {
   checkSettingsShape,
   prepareSettings,

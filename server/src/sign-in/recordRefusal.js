@@ -1,4 +1,4 @@
-import { audit } from '../audit/audit.js';
+import { audit } from '../platform/audit.js';
 import { Problem } from '../platform/problems.js';
 
 // Anyone can be refused, and the log cannot be trimmed.
@@ -26,10 +26,11 @@ export const recordRefusal = (request, refusal, { client, person } = {}) =>
     }
   });
 
-export const toProblem = ({ code, message }) => new Problem(400, code, message);
+export const refusalProblem = ({ code, message }) =>
+  new Problem(400, code, message);
 
 /** Audits a refusal and answers it as a problem. */
 export const refuseRequest = async (request, refusal, about) => {
   await recordRefusal(request, refusal, about);
-  throw toProblem(refusal);
+  throw refusalProblem(refusal);
 };

@@ -1,5 +1,5 @@
 import { MAX_LENGTH } from '@sidelight/rules';
-import { audit } from '../audit/audit.js';
+import { audit } from '../platform/audit.js';
 import {
   COOKIE_NAMES,
   cookieOptions,

@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE } from '@sidelight/rules';
-import { audit } from '../audit/audit.js';
+import { audit } from '../platform/audit.js';
 import {
   COOKIE_NAMES,
   cookieOptions,

@@ -1,6 +1,6 @@
 import { LANGUAGES } from '@sidelight/rules';
-import { audit } from '../audit/audit.js';
 import { reconfigureKiosks } from '../kiosks/kiosks.js';
+import { audit } from '../platform/audit.js';
 import * as is from '../platform/schemas.js';
 import { tenantUrl } from '../platform/settings.js';
 import { selectBrowserSignIn } from '../sign-in/settings/settingsStore.js';

@@ -4,7 +4,7 @@ import { found } from '../platform/problems.js';
 import * as is from '../platform/schemas.js';
 import { TEST_EVENT, enqueueEvent } from './enqueue.js';
 import { deliverySchema, tags } from './schemas.js';
-import { readWebhook } from './webhooks.js';
+import { readWebhook } from './webhookQueries.js';
 
 export const addDeliveryRoutes = (app, { clock }) => {
   app.get('/webhooks/:id/deliveries', {

@@ -1,9 +1,10 @@
-import { audit } from '../audit/audit.js';
 import { MANAGERS, READERS } from '../platform/access.js';
+import { audit } from '../platform/audit.js';
 import { pageByNewest, pageOf, pageQuery } from '../platform/paging.js';
-import { found, invalid } from '../platform/problems.js';
+import { found } from '../platform/problems.js';
 import * as is from '../platform/schemas.js';
 import { randomToken } from '../platform/secrets.js';
+import { requireUsableUrl } from '../platform/usableUrl.js';
 import { SECRET_PURPOSE } from './deliver.js';
 import { tags, targetFields, webhookFields } from './schemas.js';
 import {
@@ -11,7 +12,7 @@ import {
   readWebhook,
   selectWebhook,
   selectWebhooks,
-} from './webhooks.js';
+} from './webhookQueries.js';
 
 const webhookSchema = is.object(webhookFields);
 
@@ -26,13 +27,9 @@ const change = (request, action, write) =>
   });
 
 export const addWebhookRoutes = (app, { outbound, secrets }) => {
-  const requireUsableUrl = async ({ body }) => {
-    try {
-      if (body.url) {
-        outbound.checkUrl(body.url);
-      }
-    } catch (error) {
-      throw invalid(error.message);
+  const checkReceiver = async ({ body }) => {
+    if (body.url) {
+      requireUsableUrl(outbound, body.url);
     }
   };
 
@@ -55,7 +52,7 @@ export const addWebhookRoutes = (app, { outbound, secrets }) => {
       body: is.object(targetFields, { active: is.boolean }),
       response: { 201: is.object({ ...webhookFields, secret: is.string }) },
     },
-    preHandler: requireUsableUrl,
+    preHandler: checkReceiver,
     async handler(request, reply) {
       const { tenant, body } = request;
       const secret = randomToken();
@@ -88,7 +85,7 @@ export const addWebhookRoutes = (app, { outbound, secrets }) => {
       body: is.changes({ ...targetFields, active: is.boolean }),
       response: { 200: webhookSchema },
     },
-    preHandler: requireUsableUrl,
+    preHandler: checkReceiver,
     handler: request =>
       change(
         request,

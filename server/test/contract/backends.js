@@ -4,7 +4,7 @@ import { DESK_CODE_LIFETIME, toIso } from '@sidelight/rules';
 import { createMovableClock } from '../../../dev/clock.js';
 import { createMemoryBackend } from '../../../dev/memory-backend/index.js';
 import { startSpeech } from '../../../dev/speech/index.js';
-import { officeOf } from '../desks/office.js';
+import { officeOf } from '../support/desks.js';
 import { startServer } from '../support/server.js';
 
 const TENANT = { name: 'Example Works', timezone: 'Europe/Berlin' };

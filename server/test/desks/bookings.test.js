@@ -1,6 +1,6 @@
 import { DAY } from '@sidelight/rules';
+import { TODAY, TOMORROW, officeOf, verdict } from '../support/desks.js';
 import { startServer } from '../support/server.js';
-import { TODAY, TOMORROW, officeOf, verdict } from './office.js';
 
 let server;
 let tenant;

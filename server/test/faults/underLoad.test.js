@@ -5,7 +5,7 @@ import { startCalendar } from '../../../dev/calendar/index.js';
 import { startCluster } from '../support/cluster.js';
 import { eventually } from '../support/eventually.js';
 import { listenAs } from '../support/liveSocket.js';
-import { startReceiver } from '../webhooks/receiver.js';
+import { startReceiver } from '../support/receiver.js';
 
 const ENTRY = fileURLToPath(new URL('withStandInCalendar.js', import.meta.url));
 const WRITERS = 8;

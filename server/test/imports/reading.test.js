@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { planImport } from '../../src/imports/planImport.js';
 import { readTable, tidy } from '../../src/imports/readTable.js';
-import { roomColumns as columns } from '../../src/imports/roomColumns.js';
 import { Problem } from '../../src/platform/problems.js';
+import { roomColumns as columns } from '../../src/rooms/roomColumns.js';
 
 const read = (file, existing = []) => {
   const table = readTable(Buffer.from(file), columns);

@@ -1,6 +1,6 @@
 import { HOUR, toIso } from '@sidelight/rules';
 import { COOKIE_NAMES } from '../../src/platform/credentials.js';
-import { TOMORROW } from '../desks/office.js';
+import { TOMORROW } from '../support/desks.js';
 import { NOW, PKCE } from './furnish.js';
 
 const { codeChallenge, codeVerifier } = PKCE;

@@ -1,8 +1,8 @@
 import { HOUR, MINUTE } from '@sidelight/rules';
 import { enqueueEvent } from '../../src/webhooks/enqueue.js';
 import { eventually } from '../support/eventually.js';
+import { startReceiver } from '../support/receiver.js';
 import { startServer } from '../support/server.js';
-import { startReceiver } from '../webhooks/receiver.js';
 
 let server, noisy, prompt, silent;
 

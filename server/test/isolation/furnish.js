@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { HOUR } from '@sidelight/rules';
 import { logins } from '../../../dev/identity/logins.js';
 import { createSetupLink } from '../../src/sign-in/operator.js';
-import { officeOf } from '../desks/office.js';
 import { createBrowser } from '../sign-in/support/browser.js';
 import { newVerifier } from '../sign-in/support/world.js';
+import { officeOf } from '../support/desks.js';
 import { send } from './send.js';
 
 export const NOW = Date.parse('2027-03-10T09:00Z');

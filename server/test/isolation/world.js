@@ -3,7 +3,7 @@ import { startCalendar } from '../../../dev/calendar/index.js';
 import { startSpeech } from '../../../dev/speech/index.js';
 import { signOnWorld } from '../sign-in/support/world.js';
 import { eventually } from '../support/eventually.js';
-import { startReceiver } from '../webhooks/receiver.js';
+import { startReceiver } from '../support/receiver.js';
 import { NOW, furnish } from './furnish.js';
 
 // With no sweep due and every job put off, only requests change any row.

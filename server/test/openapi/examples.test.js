@@ -1,8 +1,8 @@
 import { execFile } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { promisify } from 'node:util';
+import { startReceiver } from '../support/receiver.js';
 import { startServer } from '../support/server.js';
-import { startReceiver } from '../webhooks/receiver.js';
 
 const page = readFileSync(
   new URL('../../../docs/api.md', import.meta.url),

@@ -4,8 +4,8 @@ import {
   setSuspended,
 } from '../../src/operator/tenantLifecycle.js';
 import { snapshot } from '../isolation/snapshot.js';
+import { startReceiver } from '../support/receiver.js';
 import { startServer } from '../support/server.js';
-import { startReceiver } from '../webhooks/receiver.js';
 
 let server, receiver;
 

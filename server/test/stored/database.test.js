@@ -8,8 +8,8 @@ import { connect } from '../../src/platform/database.js';
 import { joinTenantRole, migrate } from '../../src/platform/migrate.js';
 import { apiClient } from '../support/apiClient.js';
 import { countRows } from '../support/countRows.js';
+import { isSignedBy, startReceiver } from '../support/receiver.js';
 import { startServer } from '../support/server.js';
-import { isSignedBy, startReceiver } from '../webhooks/receiver.js';
 
 const fixture = name =>
   readFileSync(new URL(`fixtures/${name}`, import.meta.url), 'utf8');

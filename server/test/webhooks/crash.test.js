@@ -1,8 +1,8 @@
 import { HOUR } from '@sidelight/rules';
 import { createDatabase } from '../../../dev/database.js';
+import { isSignedBy, startReceiver } from '../support/receiver.js';
 import { startServer } from '../support/server.js';
 import { spawnServer } from '../support/serverProcess.js';
-import { isSignedBy, startReceiver } from './receiver.js';
 
 let database, receiver, running;
 

@@ -2,8 +2,8 @@ import { jest } from '@jest/globals';
 import { DAY, HOUR, MINUTE, WEBHOOK_EVENTS } from '@sidelight/rules';
 import { OutboundError } from '../../src/platform/outbound.js';
 import { eventually } from '../support/eventually.js';
+import { isSignedBy, startReceiver } from '../support/receiver.js';
 import { startServer } from '../support/server.js';
-import { isSignedBy, startReceiver } from './receiver.js';
 
 let server, tenant, room, receiver, now;
 

@@ -1,4 +1,4 @@
-import { audit } from '../../audit/audit.js';
+import { audit } from '../../platform/audit.js';
 import { found } from '../../platform/problems.js';
 import * as is from '../../platform/schemas.js';
 import { refuseRequest } from '../recordRefusal.js';

@@ -3,7 +3,7 @@ import * as is from '../../platform/schemas.js';
 import { sha256 } from '../../platform/secrets.js';
 import { tenantUrl } from '../../platform/settings.js';
 import { codeChallenge, codeVerifier } from '../pkce.js';
-import { refuseRequest, toProblem } from '../recordRefusal.js';
+import { refuseRequest, refusalProblem } from '../recordRefusal.js';
 import { expired, failed, onRefusal } from '../refusal.js';
 import { bearerSession, openSession } from '../sessions.js';
 import { requireLiveSettings } from '../settings/settingsStore.js';
@@ -19,7 +19,7 @@ const redeem = async (tx, request) => {
     select * from phone_approvals
     where id = ${body.id} and expires_at > now() for update`;
   if (!approval) {
-    throw toProblem(expired('The request has expired.'));
+    throw refusalProblem(expired('The request has expired.'));
   }
   const { status, kioskId } = approval;
   if (sha256(body.codeVerifier) !== approval.verifierHash) {
@@ -31,7 +31,7 @@ const redeem = async (tx, request) => {
     return null;
   }
   if (status === 'refused') {
-    throw toProblem(failed('The request was refused.'));
+    throw refusalProblem(failed('The request was refused.'));
   }
   const [approver] = await tx`
     select * from credentials c where id = ${approval.approverId} and is_live(c)`;

@@ -1,9 +1,7 @@
 import { addYears } from 'date-fns/addYears';
 import selfsigned from 'selfsigned';
-import { tenantUrl } from '../../platform/settings.js';
-import { ourMetadata } from '../protocols/saml.js';
 
-const PURPOSE = 'SAML signing key';
+const SECRET_PURPOSE = 'SAML signing key';
 
 const createKey = async ({ secrets }, db) => {
   const pems = await selfsigned.generate(
@@ -18,7 +16,11 @@ const createKey = async ({ secrets }, db) => {
   const [key] = await db.transact(
     tx => tx`
       insert into saml_keys (certificate, sealed_private_key)
-      values (${pems.cert}, ${secrets.seal(db.tenantId, PURPOSE, pems.private)})
+      values (${pems.cert}, ${secrets.seal(
+      db.tenantId,
+      SECRET_PURPOSE,
+      pems.private,
+    )})
       on conflict (tenant_id) do update set certificate = saml_keys.certificate
       returning *`,
   );
@@ -32,33 +34,10 @@ export const readSamlKey = async (context, db) => {
     stored ?? (await createKey(context, db));
   return {
     certificate,
-    privateKey: context.secrets.open(db.tenantId, PURPOSE, sealedPrivateKey),
+    privateKey: context.secrets.open(
+      db.tenantId,
+      SECRET_PURPOSE,
+      sealedPrivateKey,
+    ),
   };
-};
-
-export const addSamlKeyRoutes = (app, context) => {
-  const addDownload = (path, summary, type, write) =>
-    app.get(path, {
-      config: { access: ['public'] },
-      schema: { tags: ['Sign-on settings'], summary, produces: [type] },
-      async handler({ db, tenant }, reply) {
-        const key = await readSamlKey(context, db);
-        return reply
-          .type(type)
-          .send(write(tenantUrl(context.settings, tenant.slug), key));
-      },
-    });
-
-  addDownload(
-    '/auth/saml/metadata',
-    'Read our SAML metadata',
-    'application/samlmetadata+xml',
-    ourMetadata,
-  );
-  addDownload(
-    '/auth/saml/certificate',
-    'Read the certificate that signs our SAML requests',
-    'application/x-pem-file',
-    (serverUrl, key) => key.certificate,
-  );
 };

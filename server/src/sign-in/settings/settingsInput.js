@@ -4,7 +4,7 @@ import { validationOptions } from '../../platform/validation.js';
 import { isGoogle } from '../protocols/addresses.js';
 import { protocols } from '../protocols/index.js';
 import { onRefusal } from '../refusal.js';
-import { CLIENT_SECRET } from './settingsStore.js';
+import { SECRET_PURPOSE } from './settingsStore.js';
 
 const filled = maxLength => is.matching(/\S/, 'not be blank', { maxLength });
 const listOf = items => ({ type: 'array', items, maxItems: 200 });
@@ -82,7 +82,7 @@ export const prepareSettings = async (
     .catch(asInvalid);
   const sealSecret = () =>
     clientSecret
-      ? secrets.seal(tenantId, CLIENT_SECRET, clientSecret)
+      ? secrets.seal(tenantId, SECRET_PURPOSE, clientSecret)
       : keptSecret(provider, stored);
   return {
     protocol,

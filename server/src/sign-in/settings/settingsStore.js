@@ -1,12 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import { DAY } from '@sidelight/rules';
-import { audit } from '../../audit/audit.js';
+import { audit } from '../../platform/audit.js';
 import { revokeCredentials } from '../../platform/credentials.js';
 import { protocols } from '../protocols/index.js';
 import { Refusal } from '../refusal.js';
 import { SESSION_KINDS } from '../sessions.js';
 
-export const CLIENT_SECRET = 'sign-on client secret';
+export const SECRET_PURPOSE = 'sign-on client secret';
 const WARNING_PERIOD = 30 * DAY;
 
 /** For the tenant's descriptor: whether its tablets may open a browser. */

@@ -1,4 +1,4 @@
-import { audit, OPERATOR } from '../../audit/audit.js';
+import { audit, OPERATOR } from '../../platform/audit.js';
 import { revokeCredentials } from '../../platform/credentials.js';
 import * as is from '../../platform/schemas.js';
 import { randomToken, sha256 } from '../../platform/secrets.js';

@@ -1,4 +1,4 @@
-import { audit } from '../../audit/audit.js';
+import { audit } from '../../platform/audit.js';
 import { adminRefusal, outsiderRefusal } from '../admission.js';
 import { freshnessRefusal } from '../freshness.js';
 import { toPerson } from '../sessions.js';

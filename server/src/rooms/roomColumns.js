@@ -1,5 +1,5 @@
 import { RANGE } from '@sidelight/rules';
-import { placeColumns, wholeNumber, yesOrNo } from './columns.js';
+import { placeColumns, wholeNumber, yesOrNo } from '../imports/columns.js';
 
 export const roomColumns = [
   ...placeColumns('room', 'Raum'),

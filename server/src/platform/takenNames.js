@@ -1,4 +1,4 @@
-import { Problem } from '../platform/problems.js';
+import { Problem } from './problems.js';
 
 const TAKEN = {
   rooms_calendar: 'Another room is already linked to this calendar.',
@@ -11,6 +11,3 @@ export const explainTakenName = error => {
   const detail = TAKEN[error.constraint_name];
   throw detail ? new Problem(409, 'name_taken', detail) : error;
 };
-
-export const counted = (count, noun) =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { WEBHOOK_EVENTS } from '@sidelight/rules';
-import { eventually } from '../support/eventually.js';
+import { eventually } from './eventually.js';
 
 export const isSignedBy = (secret, { headers, body }) =>
   headers['sidelight-signature'] ===
