@@ -45,8 +45,29 @@ test('a booking that the server has not answered is not promised, nor sent twice
 
   screen.getByText('Orchard is not confirmed yet');
   await pass(12_000);
+  screen.getByText('Orchard is yours until 10:30');
   expect(saved(tenant)).toHaveLength(2);
   expect(shows(/could not be saved/)).toBe(false);
+});
+
+test('a late refusal takes the walking hint back', async () => {
+  const { backend, addBooking, orchard } = await openFindRoom();
+  backend.switches.latencyMs = 8_000;
+  addBooking({ roomId: orchard.id, start: '10:00', end: '10:30' });
+  await tap(/^Book Orchard/);
+  await pass(5_000);
+  screen.getByText('Orchard is not confirmed yet');
+
+  await pass(4_000);
+  screen.getByText('Your booking could not be saved: room was taken');
+  expect(shows('Orchard is not confirmed yet')).toBe(false);
+});
+
+test('a refusal that is no conflict gives its own reason', async () => {
+  const { tenant, orchard } = await openFindRoom();
+  tenant.rooms.delete(orchard.id);
+  await tap(/^Book Orchard/);
+  expect(shows('The meeting or the room no longer exists')).toBe(true);
 });
 
 test('offline, the screen and its button both say that it is unavailable', async () => {

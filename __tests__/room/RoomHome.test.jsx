@@ -129,6 +129,19 @@ test('each rejected action gets ten seconds and its own reason', async () => {
   expect(shows(/could not be saved/)).toBe(false);
 });
 
+test('a notice about an earlier tap says when that was', async () => {
+  const { setNetwork, addBooking } = await renderApp();
+  act(() => setNetwork(false));
+  await tap('Take it for 30 min');
+  addBooking({ start: '10:00', end: '10:30' });
+  await pass(2 * MINUTE);
+  act(() => setNetwork(true));
+
+  await pass(100);
+  screen.getByText('Your booking could not be saved: room was taken');
+  expect(shows('Requested: 10:00')).toBe(true);
+});
+
 test('past its stored days an offline kiosk never says Free', async () => {
   const { device, setNetwork } = await renderApp();
   act(() => setNetwork(false));

@@ -1,6 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pass } from '../support/renderApp';
+import { pass, renderApp } from '../support/renderApp';
 import { button, openDetail, saved, shows } from './door';
 
 let uptime = 0;
@@ -54,4 +54,14 @@ test.each([
   await pass(10);
   screen.getByText('11:00 – 12:15');
   expect(saved(tenant)[0].version).toBe(2);
+});
+
+test('a sixth tap on the logo does not press Back on the sign-in', async () => {
+  await renderApp();
+  const logo = screen.getByLabelText('Sidelight');
+  touch(logo, { slidesOff: true });
+  fireEvent(logo, 'accessibilityAction');
+  await pass();
+  touch(button('Back'), { after: 150 });
+  expect(shows('Book now')).toBe(false);
 });

@@ -20,7 +20,7 @@ import { isComingUp, whyNotBookable } from './statusWords';
 const BookNowScreen = ({ navigation }) => {
   const { t } = useTranslation('room');
   const format = useFormat();
-  const { px } = useTheme();
+  const { px, font } = useTheme();
   const status = useRoomStatus();
   const { book } = useRoomActions(status);
   const [wanted, setWanted] = useState(ONE_TAP_MINUTES);
@@ -73,7 +73,7 @@ const BookNowScreen = ({ navigation }) => {
         />
       }
     >
-      <View style={[styles.question, { maxHeight: px(260) }]}>
+      <View style={[styles.question, { maxHeight: font(260) }]}>
         <AppText variant="button">{t('howLong')}</AppText>
         <View
           role="radiogroup"

@@ -40,7 +40,7 @@ const MeetingCard = ({ booking, status, onCheckIn }) => {
           <View style={[styles.words, { flexBasis: font(280) }]}>
             <AppText
               variant={
-                title.length > (onCheckIn ? 12 : 20) ? 'heading' : 'card'
+                title.length > (onCheckIn ? 13 : 20) ? 'heading' : 'card'
               }
               numberOfLines={largeText ? 1 : 2}
             >
