@@ -2,6 +2,7 @@ import { Button, Stack, Text } from '@mantine/core';
 import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../api/hooks.js';
+import { focusFirstError } from '../utils/validation.js';
 import Dialog from './Dialog.jsx';
 import MainButton from './MainButton.jsx';
 
@@ -26,7 +27,7 @@ const FormDialog = ({
 
   const submit = form.onSubmit(
     values => save.mutate(values, { onSuccess: result => onDone(result) }),
-    errors => form.getInputNode(Object.keys(errors)[0])?.focus(),
+    focusFirstError(form),
   );
   const leave = () => (form.isDirty() ? setAsking(true) : onClose());
 

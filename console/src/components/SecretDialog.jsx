@@ -1,3 +1,4 @@
+import { Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import CopyField from './CopyField.jsx';
 import Dialog from './Dialog.jsx';
@@ -5,7 +6,7 @@ import MainButton from './MainButton.jsx';
 import Message from './Message.jsx';
 
 /** Shows a secret this once, so a stray click does not close it. */
-const SecretDialog = ({ title, label, secret, onClose, children }) => {
+const SecretDialog = ({ title, label, secret, hint, onClose }) => {
   const { t } = useTranslation();
   return (
     <Dialog
@@ -18,7 +19,9 @@ const SecretDialog = ({ title, label, secret, onClose, children }) => {
     >
       <Message tone="warning">{t('secretOnce')}</Message>
       <CopyField label={label} value={secret} />
-      {children}
+      <Text size="sm" c="dimmed">
+        {hint}
+      </Text>
     </Dialog>
   );
 };

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { api } from '../api/client.js';
 import { queryClient } from '../api/queryClient.js';
 import FormDialog from '../components/FormDialog.jsx';
+import { siteOptions } from '../components/places/siteOptions.js';
+import { formatDay } from '../utils/time.js';
 import { requiredChoice } from '../utils/validation.js';
 import FreeDesks from './FreeDesks.jsx';
-import { dayName } from './wording.js';
 
 const firstOpenDay = (day, bookings) =>
   bookings.some(({ date }) => date === day)
@@ -49,7 +50,7 @@ const BookDeskForm = ({ sites, bookings, onClose }) => {
       form={form}
       onSubmit={book}
       success={({ deskName }) =>
-        t('booking.done', { name: deskName, day: dayName(date) })
+        t('booking.done', { name: deskName, day: formatDay(date) })
       }
       onClose={onClose}
     >
@@ -57,7 +58,7 @@ const BookDeskForm = ({ sites, bookings, onClose }) => {
         <NativeSelect
           size="md"
           label={t('booking.site')}
-          data={sites.map(({ id, name }) => ({ value: id, label: name }))}
+          data={siteOptions(sites)}
           {...form.getInputProps('siteId')}
         />
       )}
@@ -68,7 +69,7 @@ const BookDeskForm = ({ sites, bookings, onClose }) => {
         min={today}
         max={last}
         {...form.getInputProps('date')}
-        error={!isBookable && t('booking.dayRange', { last: dayName(last) })}
+        error={!isBookable && t('booking.dayRange', { last: formatDay(last) })}
       />
       {isBookable && (
         <FreeDesks

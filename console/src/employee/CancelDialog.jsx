@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { api } from '../api/client.js';
 import ConfirmDialog from '../components/ConfirmDialog.jsx';
-import { dayName } from './wording.js';
+import { formatDay } from '../utils/time.js';
 
 const CancelDialog = ({ booking, onClose }) => {
   const { t } = useTranslation('employee');
@@ -17,7 +17,7 @@ const CancelDialog = ({ booking, onClose }) => {
     >
       {t('cancelling.body', {
         name: booking.deskName,
-        day: dayName(booking.date),
+        day: formatDay(booking.date),
       })}
     </ConfirmDialog>
   );

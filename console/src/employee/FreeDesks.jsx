@@ -7,7 +7,7 @@ import Empty from '../components/Empty.jsx';
 import Loaded from '../components/Loaded.jsx';
 import SearchField from '../components/SearchField.jsx';
 import TwoLines from '../components/TwoLines.jsx';
-import { placeName } from './wording.js';
+import { placeName } from './placeName.js';
 
 const SHOWN = 30;
 

@@ -1,6 +1,7 @@
 import { Box, Button, Card, Group, Text, Title } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { dayName, placeName } from './wording.js';
+import { formatDay } from '../utils/time.js';
+import { placeName } from './placeName.js';
 
 const LaterBookings = ({ bookings, onCancel }) => {
   const { t } = useTranslation('employee');
@@ -15,7 +16,7 @@ const LaterBookings = ({ bookings, onCancel }) => {
           <Card key={booking.id} p="md">
             <Group wrap="nowrap">
               <Box flex={1} miw={0}>
-                <Text fw={800}>{dayName(booking.date)}</Text>
+                <Text fw={800}>{formatDay(booking.date)}</Text>
                 <Text size="sm">{booking.deskName}</Text>
                 <Text size="sm" c="dimmed">
                   {placeName(booking)}
@@ -26,7 +27,7 @@ const LaterBookings = ({ bookings, onCancel }) => {
                 h={44}
                 aria-label={t('cancelling.label', {
                   name: booking.deskName,
-                  day: dayName(booking.date),
+                  day: formatDay(booking.date),
                 })}
                 onClick={() => onCancel(booking)}
               >

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Empty from '../components/Empty.jsx';
 import { formatTime } from '../utils/time.js';
 import DeskCode from './DeskCode.jsx';
-import { placeName } from './wording.js';
+import { placeName } from './placeName.js';
 
 const TodayCard = ({ booking, onCancel }) => {
   const { t } = useTranslation('employee');

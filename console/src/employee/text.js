@@ -1,13 +1,12 @@
 export const text = {
   title: 'My desk',
-  signIn: 'Book a desk, then confirm it at any room display.',
+  signIn: 'Book a desk, then confirm it at any room’s tablet.',
   signOut: 'Sign out',
-  floor: 'Floor {{floor}}',
   today: {
     heading: 'Today',
     code: 'Code for {{name}}',
     guide:
-      'At any room display on site, tap “Scan desk QR” and hold this up to the camera. The code renews itself.',
+      'At any room’s tablet on site, tap “Scan desk QR” and hold this up to the camera. The code renews itself.',
     confirmed: 'Desk confirmed',
     confirmedAt: 'Confirmed at {{time}}. It is yours for the day.',
     none: 'No desk booked for today',

@@ -40,6 +40,27 @@ export const common = {
     wholeNumber:
       'Enter a whole number from {{minimum, number}} to {{maximum, number}}.',
   },
+  place: {
+    name: 'Name',
+    site: 'Site',
+    floor: 'Floor',
+    zone: 'Zone (optional)',
+    zoneHint: 'Helps people find it: “Floor 3, east wing”.',
+    onFloor: 'Floor {{floor}}',
+    saved: '{{name}} is saved.',
+    deleteTitle: 'Delete {{name}}?',
+    deleteAnyway: 'Delete anyway',
+    deleted: '{{name}} is deleted.',
+  },
+  siteForm: {
+    add: 'Add site',
+    edit: 'Edit site',
+    timezone: 'Time zone',
+    timezonePlaceholder: 'Search for a city or zone',
+    noZone: 'No such zone. Try the capital, or a name such as “Pacific Time”.',
+    zoneChange:
+      'Existing bookings keep their moment in time, so tablets will show them at other clock times.',
+  },
   failure: {
     load: 'This could not be loaded',
     stale: 'This may be out of date',
@@ -129,8 +150,6 @@ export const common = {
       sign_in_failed:
         'The sign-in could not be verified. Try again. If it keeps failing, the audit log names the cause.',
       rate_limited: 'Too many sign-in attempts. Wait a minute and try again.',
-      tenant_suspended:
-        'This organisation is suspended. Ask whoever runs this server.',
     },
   },
 };

@@ -24,3 +24,7 @@ export const wholeNumber = range => value => {
     ? null
     : i18next.t('field.wholeNumber', range);
 };
+
+/** The second argument of `form.onSubmit`. */
+export const focusFirstError = form => errors =>
+  form.getInputNode(Object.keys(errors)[0])?.focus();

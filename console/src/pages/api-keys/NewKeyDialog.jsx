@@ -1,4 +1,4 @@
-import { Switch, Text, TextInput } from '@mantine/core';
+import { Switch, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { MAX_LENGTH } from '@sidelight/rules';
 import { useState } from 'react';
@@ -22,12 +22,9 @@ const NewKeyDialog = ({ onClose }) => {
         title={t('secret.title', { name: created.name })}
         label={t('secret.label')}
         secret={created.key}
+        hint={t('secret.hint')}
         onClose={onClose}
-      >
-        <Text size="sm" c="dimmed">
-          {t('secret.hint')}
-        </Text>
-      </SecretDialog>
+      />
     );
   }
   return (

@@ -8,7 +8,7 @@ import { useAll, useResource } from '../../api/hooks.js';
 import Empty from '../../components/Empty.jsx';
 import FormDialog from '../../components/FormDialog.jsx';
 import Loaded from '../../components/Loaded.jsx';
-import { siteOptions } from '../sites/siteOptions.js';
+import { siteOptions } from '../../components/places/siteOptions.js';
 import RoomChoices from './RoomChoices.jsx';
 
 const ChooseRoomsDialog = ({ account, onClose }) => {

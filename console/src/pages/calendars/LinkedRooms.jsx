@@ -14,10 +14,10 @@ import ConfirmDialog from '../../components/ConfirmDialog.jsx';
 import DataTable from '../../components/DataTable.jsx';
 import Empty from '../../components/Empty.jsx';
 import NoMatch from '../../components/NoMatch.jsx';
+import RoomLink from '../../components/places/RoomLink.jsx';
 import RowMenu from '../../components/RowMenu.jsx';
 import SearchField from '../../components/SearchField.jsx';
 import TwoLines from '../../components/TwoLines.jsx';
-import RoomLink from '../rooms/RoomLink.jsx';
 import SyncState from './SyncState.jsx';
 
 const refetchInterval = ({ state }) =>

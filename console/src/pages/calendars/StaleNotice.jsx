@@ -1,9 +1,8 @@
-import { Anchor } from '@mantine/core';
 import { MINUTE } from '@sidelight/rules';
 import { useTranslation } from 'react-i18next';
-import { Link, useMatch } from 'react-router';
+import { useMatch } from 'react-router';
 import { useResource } from '../../api/hooks.js';
-import Message from '../../components/Message.jsx';
+import ShellNotice from '../../components/ShellNotice.jsx';
 
 const StaleNotice = () => {
   const { t } = useTranslation('calendars');
@@ -21,18 +20,9 @@ const StaleNotice = () => {
     context: data.nextCursor && 'several',
   });
   return (
-    <Message tone="warning" title={title}>
-      {t('notice.body')}{' '}
-      <Anchor
-        component={Link}
-        to="/calendars"
-        inherit
-        c="inherit"
-        underline="always"
-      >
-        {t('notice.link')}
-      </Anchor>
-    </Message>
+    <ShellNotice title={title} to="/calendars" linkLabel={t('notice.link')}>
+      {t('notice.body')}
+    </ShellNotice>
   );
 };
 

@@ -4,22 +4,26 @@ import { MAX_LENGTH, RANGE } from '@sidelight/rules';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/client.js';
 import FormDialog from '../../components/FormDialog.jsx';
-import * as valid from '../../utils/validation.js';
-import { useSiteField } from '../sites/useSiteField.jsx';
+import { useSiteField } from '../../components/places/useSiteField.jsx';
+import {
+  optionalText,
+  requiredText,
+  wholeNumber,
+} from '../../utils/validation.js';
 
 const BLANK = { name: '', floor: '', zone: '', siteId: '' };
 
 /** Edits `desk`, or adds one. */
 const DeskDialog = ({ desk, onClose }) => {
-  const { t } = useTranslation('rooms');
+  const { t } = useTranslation('desks');
   const siteField = useSiteField();
   const form = useForm({
     initialValues: desk ?? BLANK,
     validate: {
-      name: valid.requiredText(MAX_LENGTH.name),
+      name: requiredText(MAX_LENGTH.name),
       siteId: siteField.validate,
-      floor: valid.wholeNumber(RANGE.floor),
-      zone: valid.optionalText(MAX_LENGTH.zone),
+      floor: wholeNumber(RANGE.floor),
+      zone: optionalText(MAX_LENGTH.zone),
     },
   });
 
@@ -35,22 +39,22 @@ const DeskDialog = ({ desk, onClose }) => {
       : api.post('/desks', body);
   };
   const field = name => ({
-    label: t(`fields.${name}`),
+    label: t(`place.${name}`),
     ...form.getInputProps(name),
   });
 
   return (
     <FormDialog
-      title={t(desk ? 'desks:editDesk' : 'desks:add')}
+      title={t(desk ? 'editDesk' : 'add')}
       form={form}
       onSubmit={save}
       onClose={onClose}
-      success={({ name }) => t('saved', { name })}
+      success={({ name }) => t('place.saved', { name })}
     >
       <TextInput data-autofocus {...field('name')} />
       {siteField.draw(form)}
       <TextInput {...field('floor')} />
-      <TextInput description={t('fields.zoneHint')} {...field('zone')} />
+      <TextInput description={t('place.zoneHint')} {...field('zone')} />
     </FormDialog>
   );
 };

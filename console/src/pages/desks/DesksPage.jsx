@@ -16,12 +16,12 @@ import ImportButton from '../../components/import/ImportButton.jsx';
 import MainButton from '../../components/MainButton.jsx';
 import NoMatch from '../../components/NoMatch.jsx';
 import PageHeader from '../../components/PageHeader.jsx';
+import DeletePlaceDialog from '../../components/places/DeletePlaceDialog.jsx';
+import { placeOf } from '../../components/places/placeOf.js';
 import RowMenu from '../../components/RowMenu.jsx';
 import SearchField from '../../components/SearchField.jsx';
 import TwoLines from '../../components/TwoLines.jsx';
 import { useDialog } from '../../components/useDialog.jsx';
-import { placeOf } from '../rooms/describe.js';
-import DeleteDeskDialog from './DeleteDeskDialog.jsx';
 import DeskDialog from './DeskDialog.jsx';
 
 const IMPORT_EXAMPLE = {
@@ -51,7 +51,12 @@ const DesksPage = () => {
       label: t('delete'),
       icon: mdiTrashCanOutline,
       danger: true,
-      onClick: () => open(DeleteDeskDialog, { desk }),
+      onClick: () =>
+        open(DeletePlaceDialog, {
+          path: `/desks/${desk.id}`,
+          name: desk.name,
+          children: t('removeBody'),
+        }),
     },
   ];
   const columns = [
@@ -59,7 +64,7 @@ const DesksPage = () => {
       title: t('columns.desk'),
       render: desk => <TwoLines detail={placeOf(desk)}>{desk.name}</TwoLines>,
     },
-    { title: t('rooms:fields.site'), render: desk => desk.siteName },
+    { title: t('place.site'), render: desk => desk.siteName },
     {
       title: t('columns.today'),
       render: ({ today }) => (

@@ -7,9 +7,9 @@ import {
 } from '@mdi/js';
 import { LOW_BATTERY_PCT } from '@sidelight/rules';
 import Ago from '../../components/Ago.jsx';
+import RoomLink from '../../components/places/RoomLink.jsx';
 import RowMenu from '../../components/RowMenu.jsx';
 import TwoLines from '../../components/TwoLines.jsx';
-import RoomLink from '../rooms/RoomLink.jsx';
 import DiagnosticsDialog from './DiagnosticsDialog.jsx';
 import KioskSettingsDialog from './KioskSettingsDialog.jsx';
 import ReassignDialog from './ReassignDialog.jsx';

@@ -1,13 +1,14 @@
 import { Button } from '@mantine/core';
-import { mdiArrowLeft, mdiPencilOutline } from '@mdi/js';
+import { mdiPencilOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { Link, useParams } from 'react-router';
+import { useParams } from 'react-router';
 import { useResource } from '../../api/hooks.js';
+import BackLink from '../../components/BackLink.jsx';
 import Icon from '../../components/Icon.jsx';
 import Loaded from '../../components/Loaded.jsx';
 import PageHeader from '../../components/PageHeader.jsx';
+import { placeOf } from '../../components/places/placeOf.js';
 import { useDialog } from '../../components/useDialog.jsx';
-import { placeOf } from './describe.js';
 import RoomDialog from './RoomDialog.jsx';
 import RoomSchedule from './RoomSchedule.jsx';
 
@@ -18,16 +19,7 @@ const RoomDayPage = () => {
 
   return (
     <>
-      <Button
-        component={Link}
-        to="/rooms"
-        variant="subtle"
-        leftSection={<Icon path={mdiArrowLeft} size={18} />}
-        px="xs"
-        ml={-10}
-      >
-        {t('day.back')}
-      </Button>
+      <BackLink to="/rooms">{t('day.back')}</BackLink>
       <Loaded query={query}>
         {room => (
           <>

@@ -4,12 +4,12 @@ import { DEFAULT_RELEASE_MINUTES, MAX_LENGTH, RANGE } from '@sidelight/rules';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/client.js';
 import FormDialog from '../../components/FormDialog.jsx';
+import { useSiteField } from '../../components/places/useSiteField.jsx';
 import {
   optionalText,
   requiredText,
   wholeNumber,
 } from '../../utils/validation.js';
-import { useSiteField } from '../sites/useSiteField.jsx';
 
 /** Edits `room`, or adds one, at first to `siteId`. */
 const RoomDialog = ({ room, siteId, onClose }) => {
@@ -48,9 +48,9 @@ const RoomDialog = ({ room, siteId, onClose }) => {
     }),
   });
 
-  const numberField = field => (
+  const numberField = (field, label = t(`fields.${field}`)) => (
     <NumberInput
-      label={t(`fields.${field}`)}
+      label={label}
       // Phones' number pads have no minus sign, and basements need one.
       inputMode={RANGE[field].minimum < 0 ? 'text' : 'numeric'}
       hideControls
@@ -68,21 +68,21 @@ const RoomDialog = ({ room, siteId, onClose }) => {
           : api.post('/rooms', values)
       }
       onClose={onClose}
-      success={({ name }) => t('saved', { name })}
+      success={({ name }) => t('place.saved', { name })}
     >
       <TextInput
         data-autofocus
-        label={t('fields.name')}
+        label={t('place.name')}
         {...form.getInputProps('name')}
       />
       {siteField.draw(form)}
       <SimpleGrid cols={2}>
-        {numberField('floor')}
+        {numberField('floor', t('place.floor'))}
         {numberField('capacity')}
       </SimpleGrid>
       <TextInput
-        label={t('fields.zone')}
-        description={t('fields.zoneHint')}
+        label={t('place.zone')}
+        description={t('place.zoneHint')}
         {...form.getInputProps('zone')}
       />
       <Switch

@@ -97,8 +97,7 @@ const RoomSchedule = ({ room }) => {
         onChange={next => setAddress({ date: next }, { replace: true })}
       />
       <Text size="sm" c="dimmed" flex="1 1 12rem">
-        {formatDay(date, 'UTC')} ·{' '}
-        {t('day.zone', { zone: formatZone(room.timezone) })}
+        {formatDay(date)} · {t('day.zone', { zone: formatZone(room.timezone) })}
       </Text>
       <LiveBadge state={live} />
     </>

@@ -16,15 +16,15 @@ import ImportButton from '../../components/import/ImportButton.jsx';
 import MainButton from '../../components/MainButton.jsx';
 import NoMatch from '../../components/NoMatch.jsx';
 import PageHeader from '../../components/PageHeader.jsx';
+import DeletePlaceDialog from '../../components/places/DeletePlaceDialog.jsx';
+import { placeOf } from '../../components/places/placeOf.js';
+import RoomLink from '../../components/places/RoomLink.jsx';
+import { siteOptions } from '../../components/places/siteOptions.js';
 import RowMenu from '../../components/RowMenu.jsx';
 import SearchField from '../../components/SearchField.jsx';
 import TwoLines from '../../components/TwoLines.jsx';
 import { useDialog } from '../../components/useDialog.jsx';
-import { siteOptions } from '../sites/siteOptions.js';
-import DeleteRoomDialog from './DeleteRoomDialog.jsx';
-import { placeOf } from './describe.js';
 import RoomDialog from './RoomDialog.jsx';
-import RoomLink from './RoomLink.jsx';
 
 const IMPORT_EXAMPLE = {
   required: { Name: 'Harbour', Floor: 3, Capacity: 8 },
@@ -58,7 +58,12 @@ const RoomsPage = () => {
       label: t('delete'),
       icon: mdiTrashCanOutline,
       danger: true,
-      onClick: () => open(DeleteRoomDialog, { room }),
+      onClick: () =>
+        open(DeletePlaceDialog, {
+          path: `/rooms/${room.id}`,
+          name: room.name,
+          children: t('removeBody'),
+        }),
     },
   ];
 
@@ -71,7 +76,7 @@ const RoomsPage = () => {
         </TwoLines>
       ),
     },
-    { title: t('fields.site'), render: room => room.siteName },
+    { title: t('place.site'), render: room => room.siteName },
     {
       title: t('fields.capacity'),
       render: room => t('seats', { count: room.capacity }),
@@ -101,7 +106,7 @@ const RoomsPage = () => {
       />
       {sites.length > 1 && (
         <NativeSelect
-          aria-label={t('fields.site')}
+          aria-label={t('place.site')}
           data={[{ value: '', label: t('allSites') }, ...siteOptions(sites)]}
           value={siteId ?? ''}
           onChange={event => list.setFilter({ siteId: event.target.value })}

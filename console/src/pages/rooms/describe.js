@@ -4,9 +4,6 @@ import { formatDateTime, formatTime } from '../../utils/time.js';
 
 const t = (key, values) => i18next.t(key, { ns: 'rooms', ...values });
 
-export const placeOf = ({ floor, zone }) =>
-  [t('floor', { floor }), zone].filter(Boolean).join(', ');
-
 export const titleOf = booking => booking.title || t('day.untitled');
 
 /** A booking's times as seen from `date`; an end on another day is dated. */

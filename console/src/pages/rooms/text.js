@@ -8,8 +8,6 @@ export const text = {
   add: 'Add room',
   importTitle: 'Import rooms',
   editRoom: 'Edit room',
-  saved: '{{name}} is saved.',
-  floor: 'Floor {{floor}}',
   seats_one: '{{count}} seat',
   seats_other: '{{count, number}} seats',
   releasesAfter: 'Within {{minutes}} min',
@@ -19,12 +17,7 @@ export const text = {
   tablets_other: '{{count}} paired',
   columns: { room: 'Room', checkIn: 'Check-in', tablet: 'Tablet' },
   fields: {
-    name: 'Name',
-    site: 'Site',
-    floor: 'Floor',
     capacity: 'Capacity',
-    zone: 'Zone (optional)',
-    zoneHint: 'Helps people find it: “Floor 3, east wing”.',
     checkInRequired: 'Require check-in',
     checkInHint: 'A meeting that nobody checks in to gives the room back.',
     autoReleaseMinutes: 'Release after (minutes)',
@@ -34,12 +27,8 @@ export const text = {
     atSite: 'No rooms at this site yet',
     body: 'Add a room, import a spreadsheet, or bring them in under Calendars. Then pair a tablet with each.',
   },
-  remove: {
-    title: 'Delete {{name}}?',
-    body: 'The room and its bookings are removed, and its tablets are unpaired. Its calendar is left as it is. This cannot be undone.',
-    anyway: 'Delete anyway',
-    done: '{{name}} is deleted.',
-  },
+  removeBody:
+    'The room and its bookings are removed, and its tablets are unpaired. Its calendar is left as it is. This cannot be undone.',
   day: {
     open: 'See the day',
     back: 'All rooms',

@@ -1,6 +1,8 @@
 import { mdiCogOutline } from '@mdi/js';
 import SettingsPage from './SettingsPage.jsx';
 
+export { text } from './text.js';
+
 export const pages = [
   {
     path: '/settings',
@@ -8,14 +10,3 @@ export const pages = [
     nav: { labelKey: 'title', icon: mdiCogOutline },
   },
 ];
-
-export const text = {
-  title: 'Settings',
-  lead: 'These apply to every site.',
-  name: 'Organisation name',
-  nameHint: 'Shown when people sign in.',
-  language: 'Default language',
-  languageHint: 'For every tablet that has no language of its own.',
-  address: 'Server address for tablets',
-  saved: 'Settings saved.',
-};

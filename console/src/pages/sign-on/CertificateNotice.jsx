@@ -1,8 +1,6 @@
-import { Anchor } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import { useResource } from '../../api/hooks.js';
-import Message from '../../components/Message.jsx';
+import ShellNotice from '../../components/ShellNotice.jsx';
 import { formatDate } from '../../utils/time.js';
 
 const CertificateNotice = () => {
@@ -13,21 +11,13 @@ const CertificateNotice = () => {
   }
   const tense = Date.parse(expiresAt) < Date.now() ? 'expired' : 'expires';
   return (
-    <Message
-      tone="warning"
+    <ShellNotice
       title={t(`certificate.${tense}`, { date: formatDate(expiresAt) })}
+      to="/sign-on"
+      linkLabel={t('certificate.link')}
     >
-      {t('certificate.advice')}{' '}
-      <Anchor
-        component={Link}
-        to="/sign-on"
-        inherit
-        c="inherit"
-        underline="always"
-      >
-        {t('certificate.link')}
-      </Anchor>
-    </Message>
+      {t('certificate.advice')}
+    </ShellNotice>
   );
 };
 

@@ -11,14 +11,24 @@ import Empty from '../../components/Empty.jsx';
 import PageHeader from '../../components/PageHeader.jsx';
 import SearchField from '../../components/SearchField.jsx';
 import TwoLines from '../../components/TwoLines.jsx';
+import { useDialog } from '../../components/useDialog.jsx';
 import { formatDateTime } from '../../utils/time.js';
 
 const SessionsPage = () => {
   const { t } = useTranslation('sign-on');
   const [of, setOf] = useState('admins');
   const [search, setSearch] = useState();
-  const [revoking, setRevoking] = useState(null);
+  const [dialog, open] = useDialog();
   const list = useList('/sessions', { of, search });
+
+  const revoke = ({ id, name }) =>
+    open(ConfirmDialog, {
+      title: t('sessions.revokeTitle'),
+      children: t('sessions.revokeBody', { name }),
+      confirmLabel: t('sessions.revoke'),
+      onConfirm: () => api.delete(`/sessions/${id}`),
+      success: t('sessions.revoked'),
+    });
 
   const columns = [
     {
@@ -46,7 +56,7 @@ const SessionsPage = () => {
         session.current ? (
           <Badge color="blue">{t('sessions.current')}</Badge>
         ) : (
-          <Button variant="default" onClick={() => setRevoking(session)}>
+          <Button variant="default" onClick={() => revoke(session)}>
             {t('sessions.revoke')}
           </Button>
         ),
@@ -85,17 +95,7 @@ const SessionsPage = () => {
           </>
         }
       />
-      {revoking && (
-        <ConfirmDialog
-          title={t('sessions.revokeTitle')}
-          confirmLabel={t('sessions.revoke')}
-          success={t('sessions.revoked')}
-          onConfirm={() => api.delete(`/sessions/${revoking.id}`)}
-          onClose={() => setRevoking(null)}
-        >
-          {t('sessions.revokeBody', { name: revoking.name })}
-        </ConfirmDialog>
-      )}
+      {dialog}
     </>
   );
 };

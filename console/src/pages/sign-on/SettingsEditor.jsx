@@ -6,6 +6,7 @@ import { useAction } from '../../api/hooks.js';
 import LeaveGuard from '../../components/LeaveGuard.jsx';
 import MainButton from '../../components/MainButton.jsx';
 import Message from '../../components/Message.jsx';
+import { focusFirstError } from '../../utils/validation.js';
 import AdminFields from './AdminFields.jsx';
 import OurValues from './OurValues.jsx';
 import ProviderFields from './ProviderFields.jsx';
@@ -51,8 +52,6 @@ const SettingsEditor = ({ signOn, request, onLive }) => {
     title: t(`${key}.title`),
     description: t(`${key}.lead`),
   });
-  const showFirstError = errors =>
-    form.getInputNode(Object.keys(errors)[0])?.focus();
 
   const actions = (
     <>
@@ -89,7 +88,10 @@ const SettingsEditor = ({ signOn, request, onLive }) => {
       component="form"
       gap="xl"
       noValidate
-      onSubmit={form.onSubmit(values => runTest.mutate(values), showFirstError)}
+      onSubmit={form.onSubmit(
+        values => runTest.mutate(values),
+        focusFirstError(form),
+      )}
     >
       {live && !test && (
         <Message tone="success" style={{ overflowWrap: 'anywhere' }}>

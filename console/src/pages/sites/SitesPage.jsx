@@ -1,19 +1,18 @@
-import { Anchor } from '@mantine/core';
 import { mdiPencilOutline, mdiPlus, mdiTrashCanOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import { api } from '../../api/client.js';
 import { useList } from '../../api/hooks.js';
+import CellLink from '../../components/CellLink.jsx';
 import ConfirmDialog from '../../components/ConfirmDialog.jsx';
 import DataTable from '../../components/DataTable.jsx';
 import MainButton from '../../components/MainButton.jsx';
 import PageHeader from '../../components/PageHeader.jsx';
+import SiteDialog from '../../components/places/SiteDialog.jsx';
 import RowMenu from '../../components/RowMenu.jsx';
 import TwoLines from '../../components/TwoLines.jsx';
 import { useDialog } from '../../components/useDialog.jsx';
 import { formatTime, formatZone } from '../../utils/time.js';
 import { useNow } from '../../utils/useNow.js';
-import SiteDialog from './SiteDialog.jsx';
 
 const SitesPage = () => {
   const { t } = useTranslation('sites');
@@ -23,11 +22,11 @@ const SitesPage = () => {
 
   const askToDelete = ({ id, name }) =>
     open(ConfirmDialog, {
-      title: t('remove.title', { name }),
-      children: t('remove.body'),
+      title: t('place.deleteTitle', { name }),
+      children: t('removeBody'),
       confirmLabel: t('delete'),
       onConfirm: () => api.delete(`/sites/${id}`),
-      success: t('remove.done', { name }),
+      success: t('place.deleted', { name }),
     });
   const menu = site => [
     {
@@ -44,15 +43,21 @@ const SitesPage = () => {
   ];
 
   const columns = [
-    { title: t('name'), render: site => <TwoLines>{site.name}</TwoLines> },
-    { title: t('timezone'), render: site => formatZone(site.timezone) },
+    {
+      title: t('place.name'),
+      render: site => <TwoLines>{site.name}</TwoLines>,
+    },
+    {
+      title: t('siteForm.timezone'),
+      render: site => formatZone(site.timezone),
+    },
     { title: t('localTime'), render: site => formatTime(now, site.timezone) },
     {
       title: t('rooms'),
       render: ({ id, roomCount: count }) => (
-        <Anchor component={Link} to={`/rooms?siteId=${id}`} inherit c="blue.9">
+        <CellLink to={`/rooms?siteId=${id}`}>
           {t('rooms:total', { count })}
-        </Anchor>
+        </CellLink>
       ),
     },
     { render: site => <RowMenu name={site.name} items={menu(site)} /> },
@@ -62,7 +67,7 @@ const SitesPage = () => {
     <>
       <PageHeader title={t('title')} description={t('lead')}>
         <MainButton icon={mdiPlus} onClick={() => open(SiteDialog)}>
-          {t('add')}
+          {t('siteForm.add')}
         </MainButton>
       </PageHeader>
       <DataTable label={t('title')} list={list} columns={columns} />

@@ -1,9 +1,10 @@
 import { Button } from '@mantine/core';
-import { mdiArrowLeft, mdiPencilOutline, mdiSendOutline } from '@mdi/js';
+import { mdiPencilOutline, mdiSendOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { Link, useParams } from 'react-router';
+import { useParams } from 'react-router';
 import { api } from '../../api/client.js';
 import { useAction, useResource } from '../../api/hooks.js';
+import BackLink from '../../components/BackLink.jsx';
 import Icon from '../../components/Icon.jsx';
 import Loaded from '../../components/Loaded.jsx';
 import MainButton from '../../components/MainButton.jsx';
@@ -21,16 +22,7 @@ const DeliveriesPage = () => {
 
   return (
     <>
-      <Button
-        component={Link}
-        to="/webhooks"
-        variant="subtle"
-        leftSection={<Icon path={mdiArrowLeft} size={18} />}
-        px="xs"
-        ml={-10}
-      >
-        {t('log.back')}
-      </Button>
+      <BackLink to="/webhooks">{t('log.back')}</BackLink>
       <Loaded query={query}>
         {webhook => (
           <>

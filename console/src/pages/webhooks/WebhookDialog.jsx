@@ -1,4 +1,4 @@
-import { Checkbox, SimpleGrid, Switch, Text, TextInput } from '@mantine/core';
+import { Checkbox, SimpleGrid, Switch, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { WEBHOOK_EVENTS } from '@sidelight/rules';
 import { useState } from 'react';
@@ -29,12 +29,9 @@ const WebhookDialog = ({ webhook = BLANK, onClose }) => {
         title={t('secret.title')}
         label={t('secret.label')}
         secret={created.secret}
+        hint={t('secret.hint')}
         onClose={onClose}
-      >
-        <Text size="sm" c="dimmed">
-          {t('secret.hint')}
-        </Text>
-      </SecretDialog>
+      />
     );
   }
 

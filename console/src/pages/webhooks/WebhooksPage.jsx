@@ -1,4 +1,4 @@
-import { Anchor, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import {
   mdiHistory,
   mdiPencilOutline,
@@ -8,10 +8,11 @@ import {
 } from '@mdi/js';
 import { WEBHOOK_EVENTS } from '@sidelight/rules';
 import { useTranslation } from 'react-i18next';
-import { Link, useNavigate } from 'react-router';
+import { useNavigate } from 'react-router';
 import { api } from '../../api/client.js';
 import { useList } from '../../api/hooks.js';
 import Ago from '../../components/Ago.jsx';
+import CellLink from '../../components/CellLink.jsx';
 import ConfirmDialog from '../../components/ConfirmDialog.jsx';
 import DataTable from '../../components/DataTable.jsx';
 import Empty from '../../components/Empty.jsx';
@@ -32,7 +33,7 @@ const WebhooksPage = () => {
   const [dialog, open] = useDialog();
   const list = useList('/webhooks', {}, { refetchInterval: 15_000 });
 
-  const actionsFor = webhook => [
+  const menu = webhook => [
     {
       label: t('log.title'),
       icon: mdiHistory,
@@ -70,9 +71,7 @@ const WebhooksPage = () => {
             </Text>
           }
         >
-          <Anchor component={Link} to={pathOf(webhook)} inherit c="blue.9">
-            {hostOf(webhook)}
-          </Anchor>
+          <CellLink to={pathOf(webhook)}>{hostOf(webhook)}</CellLink>
         </TwoLines>
       ),
     },
@@ -93,7 +92,7 @@ const WebhooksPage = () => {
     },
     {
       render: webhook => (
-        <RowMenu name={hostOf(webhook)} items={actionsFor(webhook)} />
+        <RowMenu name={hostOf(webhook)} items={menu(webhook)} />
       ),
     },
   ];

@@ -4,14 +4,14 @@ import { MAX_LENGTH } from '@sidelight/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/client.js';
-import FormDialog from '../../components/FormDialog.jsx';
-import Message from '../../components/Message.jsx';
 import { requiredChoice, requiredText } from '../../utils/validation.js';
+import FormDialog from '../FormDialog.jsx';
+import Message from '../Message.jsx';
 import { zoneOptions } from './zoneOptions.js';
 
 /** Edits `site`, or adds one, at first called `name`. */
 const SiteDialog = ({ site, name = site?.name ?? '', onClose }) => {
-  const { t } = useTranslation('sites');
+  const { t } = useTranslation();
   const [zones] = useState(() => zoneOptions(site?.timezone));
   const form = useForm({
     initialValues: { name, timezone: site?.timezone ?? null },
@@ -21,7 +21,7 @@ const SiteDialog = ({ site, name = site?.name ?? '', onClose }) => {
 
   return (
     <FormDialog
-      title={t(site ? 'editSite' : 'add')}
+      title={t(site ? 'siteForm.edit' : 'siteForm.add')}
       form={form}
       onSubmit={values =>
         site
@@ -29,23 +29,23 @@ const SiteDialog = ({ site, name = site?.name ?? '', onClose }) => {
           : api.post('/sites', values)
       }
       onClose={onClose}
-      success={saved => t('saved', { name: saved.name })}
+      success={saved => t('place.saved', { name: saved.name })}
     >
       <TextInput
         data-autofocus
-        label={t('name')}
+        label={t('place.name')}
         {...form.getInputProps('name')}
       />
       <Select
-        label={t('timezone')}
-        placeholder={t('timezonePlaceholder')}
-        nothingFoundMessage={t('noZone')}
+        label={t('siteForm.timezone')}
+        placeholder={t('siteForm.timezonePlaceholder')}
+        nothingFoundMessage={t('siteForm.noZone')}
         data={zones}
         searchable
         {...form.getInputProps('timezone')}
       />
       {site?.roomCount > 0 && form.isDirty('timezone') && (
-        <Message tone="warning">{t('zoneChange')}</Message>
+        <Message tone="warning">{t('siteForm.zoneChange')}</Message>
       )}
     </FormDialog>
   );

@@ -9,7 +9,7 @@ import { siteOptions } from './siteOptions.js';
  * the tenant is known to have one site, since the server defaults to the first.
  */
 export const useSiteField = () => {
-  const { t } = useTranslation('rooms');
+  const { t } = useTranslation();
   const { data: sites = [], error, isPending } = useAll('/sites');
   const isAsked = sites.length !== 1;
   const blank = {
@@ -23,7 +23,7 @@ export const useSiteField = () => {
     draw: form =>
       (isPending ? form.errors.siteId : isAsked) && (
         <NativeSelect
-          label={t('fields.site')}
+          label={t('place.site')}
           data={[blank, ...siteOptions(sites)]}
           {...form.getInputProps('siteId')}
           {...(error && { error: error.message })}
