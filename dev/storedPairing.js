@@ -4,8 +4,5 @@
  */
 export const storedPairing = ({ serverUrl, kiosk }) => {
   const { deviceToken, ...config } = kiosk;
-  return {
-    storage: {},
-    secret: JSON.stringify({ serverUrl, deviceToken, config }),
-  };
+  return { secret: JSON.stringify({ serverUrl, deviceToken, config }) };
 };

@@ -1,5 +1,5 @@
 import { MINUTE } from '@sidelight/rules';
-import { button, finish, row, rowAction, test } from '../console/support.js';
+import { button, finish, row, rowAction, test } from '../support/console.js';
 import { expect, expectAccessible } from '../support/test.js';
 
 test('an admin connects an account, links rooms, sees a fault and disconnects', async ({

@@ -1,7 +1,11 @@
 import { MINUTE } from '@sidelight/rules';
-import { button } from '../console/support.js';
+import { button } from '../support/console.js';
+import {
+  bookHalfHour,
+  expectBanner,
+  openLinkedDoor,
+} from '../support/linkedDoor.js';
 import { at, expect, test } from '../support/test.js';
-import { bookHalfHour, expectBanner, openLinkedDoor } from './door.js';
 
 const openAtlas = async (page, tenant, calendar) => {
   const resourceId = calendar.addRoom({ name: 'Atlas' });
@@ -11,7 +15,7 @@ const openAtlas = async (page, tenant, calendar) => {
   return resourceId;
 };
 
-test('check 3: a booking at the door reaches the calendar, and its deletion there frees the door', async ({
+test('acceptance check 3: a booking at the door reaches the calendar, and its deletion there frees the door', async ({
   page,
   tenant,
   time,

@@ -1,9 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { startServer } from '../../server/test/support/server.js';
 import { BUILT } from '../support/build.js';
+import {
+  button,
+  finish,
+  row,
+  rowAction,
+  rows,
+  test,
+} from '../support/console.js';
+import { giveSession } from '../support/consoleSession.js';
 import { at, expect, expectAccessible } from '../support/test.js';
-import { giveSession } from './session.js';
-import { button, finish, row, rowAction, rows, test } from './support.js';
 
 const pairAll = (tenant, names) =>
   Promise.all(

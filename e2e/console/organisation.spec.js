@@ -1,6 +1,6 @@
 import { apiClient } from '../../server/test/support/apiClient.js';
+import { button, finish, goTo, rowAction, test } from '../support/console.js';
 import { expect, expectAccessible } from '../support/test.js';
-import { button, finish, goTo, rowAction, test } from './support.js';
 
 test('the name and default language are changed, and not lost on the way', async ({
   page,

@@ -1,10 +1,16 @@
 import {
+  finish,
+  row,
+  rowAction,
+  searchAndPick,
+  test,
+} from '../support/console.js';
+import {
   cutNetwork,
   openPairedKiosk,
   restoreNetwork,
 } from '../support/kiosk.js';
 import { at, expect } from '../support/test.js';
-import { finish, row, rowAction, searchAndPick, test } from './support.js';
 
 const reassign = async (page, from, to) => {
   // A tab in the background draws one frame a second.

@@ -1,4 +1,3 @@
-import { at, expect, expectAccessible } from '../support/test.js';
 import {
   button,
   finish,
@@ -8,7 +7,8 @@ import {
   rows,
   searchAndPick,
   test,
-} from './support.js';
+} from '../support/console.js';
+import { at, expect, expectAccessible } from '../support/test.js';
 
 // Still the day before, at the tests' 10:20 in Berlin.
 test.use({ timezoneId: 'Pacific/Honolulu' });

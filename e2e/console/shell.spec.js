@@ -1,7 +1,7 @@
 import { logins } from '../../dev/identity/logins.js';
+import { button, goTo, rows, test } from '../support/console.js';
 import { connectProvider, logIn, signInAt } from '../support/signIn.js';
 import { expect, expectAccessible } from '../support/test.js';
-import { button, goTo, rows, test } from './support.js';
 
 const signInLink = page => page.getByRole('link', { name: /^Sign in with/ });
 

@@ -5,7 +5,7 @@ import { showToCamera, test } from '../support/media.js';
 import { signInAt } from '../support/signIn.js';
 import { expect, expectAccessible } from '../support/test.js';
 
-test('check 9: a desk code confirms the desk, and scanned again is already confirmed', async ({
+test('acceptance check 9: a desk code confirms the desk, and scanned again is already confirmed', async ({
   page,
   context,
   stack,
@@ -61,7 +61,7 @@ test('check 9: a desk code confirms the desk, and scanned again is already confi
   await expect(phone.getByText('Desk confirmed')).toBeVisible();
 });
 
-test('check 10: without the camera, Scan explains why and offers the settings', async ({
+test('acceptance check 10: without the camera, Scan explains why and offers the settings', async ({
   page,
   context,
   openDoor,

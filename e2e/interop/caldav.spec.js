@@ -10,7 +10,7 @@ import {
   bookHalfHour,
   expectBanner,
   openLinkedDoor,
-} from '../calendars/door.js';
+} from '../support/linkedDoor.js';
 import { at, expect, test } from '../support/test.js';
 import { startRadicale } from './radicale.js';
 
@@ -112,7 +112,7 @@ test("the account's own folder is not read as an empty calendar", async () => {
   );
 });
 
-test('check 3 reaches Radicale, and changes there reach the door', async ({
+test('acceptance check 3: a booking reaches Radicale, and changes there reach the door', async ({
   page,
   tenant,
   time,

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
+import { confirmHalfHour } from '../support/confirmHalfHour.js';
 import { holdToTalk, test } from '../support/media.js';
 import { expect } from '../support/test.js';
-import { confirmHalfHour } from '../voice/confirmHalfHour.js';
 
 const HOLD_MS = 4500;
 
@@ -21,7 +21,7 @@ const synthesise = (text, file) => {
   ]);
 };
 
-test('check 11: synthesised speech books the room through pocketsphinx', async ({
+test('acceptance check 11: synthesised speech books the room through pocketsphinx', async ({
   page,
   stack,
   media,

@@ -30,17 +30,25 @@ export const openPairedKiosk = async (
   }
 
   const tablet = ++tablets;
-  const { storage, secret } = storedPairing({ serverUrl, kiosk });
+  const { secret } = storedPairing({ serverUrl, kiosk });
   // A page of the same origin that does not start the app.
   await page.goto(pageUrl(serverUrl, 'settings', tablet));
   await page.evaluate(
-    ([prefix, items]) =>
-      items.forEach(([key, text]) => localStorage.setItem(prefix + key, text)),
-    [`tablet${tablet}.`, Object.entries({ ...storage, secret })],
+    entry => localStorage.setItem(...entry),
+    [`tablet${tablet}.secret`, secret],
   );
   await page.goto(pageUrl(serverUrl, framed ? 'index' : 'screen', tablet));
   return kiosk;
 };
+
+/** `openPairedKiosk` for a test's tenant and one of its rooms. */
+export const openRoom = (page, { serverUrl, api }, room, settings) =>
+  openPairedKiosk(page, {
+    serverUrl,
+    apiKey: api.token,
+    roomId: room.id,
+    settings,
+  });
 
 /** Relaunches the app. Its storage and its network switch stay as they were. */
 export const restartKiosk = page => page.reload();

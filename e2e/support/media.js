@@ -1,7 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { openPairedKiosk } from './kiosk.js';
+import { openRoom } from './kiosk.js';
 import { test as base, expect } from './test.js';
 
 const SIDE = 480;
@@ -42,12 +42,7 @@ export const test = base.extend({
     provide(async (permissions, settings) => {
       await context.grantPermissions(permissions);
       const room = await tenant.addRoom({ name: 'Harbour' });
-      await openPairedKiosk(page, {
-        serverUrl: tenant.serverUrl,
-        apiKey: tenant.api.token,
-        roomId: room.id,
-        settings,
-      });
+      await openRoom(page, tenant, room, settings);
       return async () =>
         (await tenant.api.ok.get(`/rooms/${room.id}/bookings?date=2027-03-10`))
           .items;

@@ -2,9 +2,13 @@ import { expect } from '@playwright/test';
 import { logins } from '../../dev/identity/logins.js';
 import { setSignOn } from '../../server/src/sign-in/operator.js';
 
-/** Gives the tenant the local OIDC provider. */
-export const connectProvider = ({ context, identity }, tenant) =>
-  setSignOn(context, tenant, identity.oidcSettings(tenant.serverUrl));
+/** Gives the tenant the local OIDC or SAML provider. */
+export const connectProvider = (
+  { context, identity },
+  tenant,
+  protocol = 'oidc',
+) =>
+  setSignOn(context, tenant, identity[`${protocol}Settings`](tenant.serverUrl));
 
 /** Fills in the local provider's login page. */
 export const logIn = async (page, login = logins.admin) => {

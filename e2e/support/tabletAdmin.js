@@ -1,7 +1,6 @@
 import jsQR from 'jsqr';
-import { setSignOn } from '../../server/src/sign-in/operator.js';
-import { openKiosk, openPairedKiosk } from './kiosk.js';
-import { approveOnPhone, signInOnTablet } from './signIn.js';
+import { openKiosk, openRoom } from './kiosk.js';
+import { approveOnPhone, connectProvider, signInOnTablet } from './signIn.js';
 import { test as base, expect } from './test.js';
 
 export const button = (page, name) => page.getByRole('button', { name });
@@ -49,12 +48,7 @@ export const test = base.extend({
   /** A tenant with OIDC sign-on and the room Harbour, and ways to put a tablet there. */
   office: async ({ stack, tenant, page }, provide) => {
     const { serverUrl } = tenant;
-    const signOnWith = protocol =>
-      setSignOn(
-        stack.context,
-        tenant,
-        stack.identity[`${protocol}Settings`](serverUrl),
-      );
+    const signOnWith = protocol => connectProvider(stack, tenant, protocol);
     await signOnWith('oidc');
     const room = await tenant.addRoom({ name: 'Harbour', zone: 'east wing' });
 
@@ -66,13 +60,7 @@ export const test = base.extend({
         await enterAddress(page, serverUrl);
         await expect(heading(page, 'Sign in as an admin')).toBeVisible();
       },
-      openPaired: settings =>
-        openPairedKiosk(page, {
-          serverUrl,
-          apiKey: tenant.api.token,
-          roomId: room.id,
-          settings,
-        }),
+      openPaired: settings => openRoom(page, tenant, room, settings),
       /** Whether each admin session that a tablet ever had still works. */
       sessions: async () => {
         const rows = await tenant.db.read(

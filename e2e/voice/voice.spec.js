@@ -1,8 +1,8 @@
-import { expect, expectAccessible } from '../support/test.js';
+import { confirmHalfHour } from '../support/confirmHalfHour.js';
 import { holdToTalk, test } from '../support/media.js';
-import { confirmHalfHour } from './confirmHalfHour.js';
+import { expect, expectAccessible } from '../support/test.js';
 
-test('check 11: "book for 30 minutes" shows its transcript and intent, and Yes books', async ({
+test('acceptance check 11: "book for 30 minutes" shows its transcript and intent, and Yes books', async ({
   page,
   stack,
   openDoor,

@@ -1,17 +1,16 @@
-import { button } from '../console/support.js';
-import { openPairedKiosk } from '../support/kiosk.js';
-import { expect } from '../support/test.js';
+import { button } from './console.js';
+import { openRoom } from './kiosk.js';
+import { expect } from './test.js';
 
 /** Links a new room to a calendar, and opens its kiosk in `page`. */
 export const openLinkedDoor = async (page, tenant, account, resourceId) => {
-  const { serverUrl, api } = tenant;
-  const connection = await api.ok.post('/calendar-connections', account);
-  const { id: roomId } = await tenant.addRoom({
+  const connection = await tenant.api.ok.post('/calendar-connections', account);
+  const room = await tenant.addRoom({
     name: 'Atlas',
     calendarConnectionId: connection.id,
     calendarResourceId: resourceId,
   });
-  await openPairedKiosk(page, { serverUrl, apiKey: api.token, roomId });
+  await openRoom(page, tenant, room);
 };
 
 export const expectBanner = (page, name) =>

@@ -1,5 +1,5 @@
-import { expect, test as base } from '../support/test.js';
-import { giveSession } from './session.js';
+import { giveSession } from './consoleSession.js';
+import { expect, test as base } from './test.js';
 
 export const test = base.extend({
   /** `visit(path)` opens a console page as an admin. */

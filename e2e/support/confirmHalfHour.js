@@ -1,7 +1,7 @@
 import { MINUTE, toMs } from '@sidelight/rules';
-import { expect } from '../support/test.js';
+import { expect } from './test.js';
 
-/** The rest of check 11, once the kiosk has heard `transcript`. */
+/** The rest of acceptance check 11, once the kiosk has heard `transcript`. */
 export const confirmHalfHour = async (page, transcript, bookings) => {
   await page
     .getByRole('dialog', { name: 'Book this room for 30 minutes' })
