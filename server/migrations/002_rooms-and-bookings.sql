@@ -119,6 +119,17 @@ create index on bookings (tenant_id, room_id, start);
 create index on bookings (tenant_id, room_id, "end") where is_long;
 create index on bookings (release_at) where status = 'scheduled' and release_at is not null;
 
+-- A room's bookings that touch a range, in any status and no order.
+create function bookings_touching(room uuid, since timestamptz, until timestamptz)
+returns setof bookings language sql stable as $$
+  select * from bookings
+  where room_id = room and not is_long and "end" > since
+    and start >= since - interval '4 hours' and start < until
+  union all
+  select * from bookings
+  where room_id = room and is_long and "end" > since and start < until
+$$;
+
 call isolate('sites');
 call isolate('rooms');
 call isolate('kiosks');

@@ -1,18 +1,27 @@
 import { LRUCache } from 'lru-cache';
 import { dayRange, localDate } from '@sidelight/rules';
-import { mayRead, requireReach } from '../kiosks/reach.js';
+import { requireReach } from '../kiosks/reach.js';
 import { readCursor, toPage } from '../platform/paging.js';
 import { found } from '../platform/problems.js';
-import { selectTouching } from './bookingQueries.js';
 import { shownTo } from './shownTo.js';
 
-export const selectDay = (sql, roomId, range, { after, limit }) => sql`
-  select * from (${selectTouching(sql, roomId, range)}) day
-  where status <> 'cancelled' ${
-    after
-      ? sql`and (start, id) > (${after[0]}::text::timestamptz, ${after[1]}::uuid)`
-      : sql``
-  }
+/**
+ * The room's zone beside each booking, or alone on an empty day. The busiest
+ * query has no fragments, so postgres.js builds it only once.
+ */
+export const selectDays = (
+  sql,
+  { roomId, kioskId, range, after, limit },
+) => sql`
+  select * from (
+    select timezone, ${!kioskId}
+      or (select room_id from kiosks where id = ${kioskId}) = ${roomId} as in_reach
+    from sites where id = (select site_id from rooms where id = ${roomId}) limit 1
+  ) room
+  left join bookings_touching(
+    ${roomId}, ${new Date(range.start)}, ${new Date(range.end)})
+  on status <> 'cancelled' and (${!after}
+    or (start, id) > (${after?.[0]}::text::timestamptz, ${after?.[1]}::uuid))
   order by start, id limit ${limit + 1}`;
 
 /**
@@ -32,24 +41,22 @@ export const createDayView = clock => {
     const timezone = zones.get(roomKey) ?? 'UTC';
     const date = query.date ?? localDate(clock.now(), timezone);
     const range = ranges.memo(JSON.stringify([date, timezone, query.days]));
-    const page = { after: readCursor(query, 2), limit: query.limit };
-    const [rooms, bookings] = await db.read(sql => [
-      sql`
-        select timezone, ${mayRead(sql, caller, params.id)} as in_reach
-        from sites where id = (select site_id from rooms where id = ${
-          params.id
-        })`,
-      selectDay(sql, params.id, range, page),
-    ]);
-    const room = requireReach(found(rooms, 'room'));
+    const rows = await db.read(sql =>
+      selectDays(sql, {
+        roomId: params.id,
+        kioskId: caller.kioskId,
+        range,
+        after: readCursor(query, 2),
+        limit: query.limit,
+      }),
+    );
+    const room = requireReach(found(rows, 'room'));
     if (room.timezone !== timezone) {
       zones.set(roomKey, room.timezone);
       return readDays(request);
     }
-    return toPage(bookings.map(shownTo(caller)), query, booking => [
-      booking.start,
-      booking.id,
-    ]);
+    const bookings = rows[0].id ? Array.from(rows, shownTo(caller)) : [];
+    return toPage(bookings, query, booking => [booking.start, booking.id]);
   };
   return readDays;
 };

@@ -25,23 +25,30 @@ const explainRefusal = error => {
 };
 
 /**
- * The one way into tenant data. The pool's connections hold the restricted role
+ * The one way into tenant data. Its connections hold the restricted role
  * for life, so a query outside `read` and `transact` sees no row.
  */
 export const openDatabase = (settings, listeners) => {
-  const pool = connect(settings.databaseUrl, {
-    max: settings.databasePoolSize,
-    connection: {
-      role: TENANT_ROLE,
-      application_name: 'sidelight',
-      jit: 'off',
-      statement_timeout: '30s',
-      idle_in_transaction_session_timeout: '30s',
-    },
-  });
+  const openPool = max =>
+    connect(settings.databaseUrl, {
+      max,
+      connection: {
+        role: TENANT_ROLE,
+        application_name: 'sidelight',
+        jit: 'off',
+        statement_timeout: '30s',
+        idle_in_transaction_session_timeout: '30s',
+      },
+    });
+  // Reads share a few connections of their own: they wait for no transaction,
+  // and several travel in one packet.
+  const readerCount = Math.ceil(settings.databasePoolSize / 4);
+  const writerCount = settings.databasePoolSize - readerCount;
+  const readers = openPool(readerCount);
+  const pool = openPool(writerCount);
 
   // Transactions can wait on locks, so no tenant's may fill the pool.
-  const shareSize = Math.ceil(settings.databasePoolSize / 2);
+  const shareSize = Math.ceil(writerCount / 2);
   const shares = new Map();
   const shareOf = tenantId =>
     shares.get(tenantId) ??
@@ -65,9 +72,9 @@ export const openDatabase = (settings, listeners) => {
 
       /** One round trip. `build(sql)` returns a query, or an array of them. */
       async read(build) {
-        const queries = build(pool);
-        const results = await pool
-          .batch([enter(pool)].concat(queries))
+        const queries = build(readers);
+        const results = await readers
+          .batch([enter(readers)].concat(queries))
           .catch(explainRefusal);
         return Array.isArray(queries) ? results.slice(1) : results[1];
       },
@@ -77,5 +84,5 @@ export const openDatabase = (settings, listeners) => {
     };
   };
 
-  return { pool, asTenant };
+  return { pool, readers, asTenant };
 };

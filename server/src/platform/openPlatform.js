@@ -12,14 +12,13 @@ import { checkIsolation, checkSecretKey } from './startupChecks.js';
 export const openPlatform = async ({ settings, clock, ...handedIn }) => {
   const listeners = [];
   const acrossTenants = openAcrossTenants(settings);
-  const { pool, asTenant } = openDatabase(settings, listeners);
+  const { pool, readers, asTenant } = openDatabase(settings, listeners);
   const secrets = createSecrets(settings.secretKey);
   const outbound = createOutbound({ allow: settings.outboundAllow });
   const close = () =>
     Promise.all([
       outbound.close(),
-      pool.end({ timeout: 5 }),
-      acrossTenants.sql.end({ timeout: 5 }),
+      ...[pool, readers, acrossTenants.sql].map(sql => sql.end({ timeout: 5 })),
     ]);
 
   try {
@@ -34,6 +33,7 @@ export const openPlatform = async ({ settings, clock, ...handedIn }) => {
     context: { ...handedIn, settings, clock, asTenant, secrets, outbound },
     acrossTenants,
     pool,
+    readers,
     listeners,
     close,
   };

@@ -34,8 +34,8 @@ const VARIABLES = {
   },
   databasePoolSize: {
     name: 'DATABASE_POOL_SIZE',
-    fallback: 10,
-    ...wholeNumber(1, 500),
+    fallback: 12,
+    ...wholeNumber(2, 500),
   },
   publicUrl: {
     name: 'PUBLIC_URL',
