@@ -1,6 +1,6 @@
 import { MINUTE, byStart, overlaps, toIso, toMs } from './time.js';
 
-export const CHECK_IN_MINUTES = 10;
+const CHECK_IN_MINUTES = 10;
 
 /** A booking's status at `now`, whether or not its release is recorded yet. */
 export const statusAt = (booking, now) =>

@@ -1,7 +1,7 @@
 import { checkInWindow, holding } from './holding.js';
 import { MINUTE, covers, toMs } from './time.js';
 
-export const STARTING_SOON_MINUTES = 10;
+const STARTING_SOON_MINUTES = 10;
 
 const endOfRun = (bookings, from) =>
   bookings.reduce(
@@ -52,6 +52,7 @@ export const roomStatus = (bookings, now, known) => {
 /** The first instant after `now` at which any rule's answer can change. */
 export const nextChange = (bookings, now) =>
   holding(bookings, now)
+    .filter(booking => checkInWindow(booking).start < now + MINUTE)
     .flatMap(booking => [
       toMs(booking.start),
       toMs(booking.end),

@@ -4,7 +4,23 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-export const toMs = time => new Date(time).getTime();
+// A tap asks the rules about a week of bookings, whose times are text.
+const parsed = new Map();
+const KEPT_TIMES = 4096;
+
+export const toMs = time => {
+  if (typeof time !== 'string') {
+    return Number(time);
+  }
+  if (!parsed.has(time)) {
+    if (parsed.size === KEPT_TIMES) {
+      parsed.clear();
+    }
+    parsed.set(time, Date.parse(time));
+  }
+  return parsed.get(time);
+};
+
 export const toIso = time => new Date(time).toISOString();
 export const floorToMinute = ms => Math.floor(ms / MINUTE) * MINUTE;
 

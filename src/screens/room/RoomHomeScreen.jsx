@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -14,6 +15,8 @@ const RoomHomeScreen = () => {
   const format = useFormat();
   const { px, largeText } = useTheme();
   const status = useRoomStatus();
+  // A tap shows on the banner first; the day beside it follows a frame later.
+  const agendaStatus = useDeferredValue(status);
   const actions = (
     <ActionRow whyNotBookable={whyNotBookable(t, format, status)} />
   );
@@ -27,7 +30,7 @@ const RoomHomeScreen = () => {
             <StatusBanner status={status} />
             {!largeText && actions}
           </View>
-          <Agenda status={status} />
+          <Agenda status={agendaStatus} />
         </View>
         {largeText && actions}
       </View>

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -76,4 +76,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default Agenda;
+export default memo(Agenda);
