@@ -20,6 +20,14 @@ export const connect = (databaseUrl, options) =>
     ...options,
   });
 
+const READS_PER_CONNECTION = 8;
+
+const perTenantLimit = size => {
+  const limits = new Map();
+  return tenantId =>
+    limits.get(tenantId) ?? limits.set(tenantId, pLimit(size)).get(tenantId);
+};
+
 const explainRefusal = error => {
   throw error.code === 'SL001' ? accessRefused(error.message) : error;
 };
@@ -47,12 +55,9 @@ export const openDatabase = (settings, listeners) => {
   const readers = openPool(readerCount);
   const pool = openPool(writerCount);
 
-  // Transactions can wait on locks, so no tenant's may fill the pool.
-  const shareSize = Math.ceil(writerCount / 2);
-  const shares = new Map();
-  const shareOf = tenantId =>
-    shares.get(tenantId) ??
-    shares.set(tenantId, pLimit(shareSize)).get(tenantId);
+  // A busy tenant queues behind its own share, not in front of the others.
+  const writeShare = perTenantLimit(Math.ceil(writerCount / 2));
+  const readShare = perTenantLimit(readerCount * READS_PER_CONNECTION);
 
   const asTenant = (tenantId, credentialId = null) => {
     const enter = sql => sql`select enter_tenant(${tenantId}, ${credentialId})`;
@@ -73,14 +78,14 @@ export const openDatabase = (settings, listeners) => {
       /** One round trip. `build(sql)` returns a query, or an array of them. */
       async read(build) {
         const queries = build(readers);
-        const results = await readers
-          .batch([enter(readers)].concat(queries))
-          .catch(explainRefusal);
+        const results = await readShare(tenantId)(() =>
+          readers.batch([enter(readers)].concat(queries)),
+        ).catch(explainRefusal);
         return Array.isArray(queries) ? results.slice(1) : results[1];
       },
 
       /** `tx.publish({ type, data })` runs every listener in the transaction. */
-      transact: work => shareOf(tenantId)(begin, work).catch(explainRefusal),
+      transact: work => writeShare(tenantId)(begin, work).catch(explainRefusal),
     };
   };
 

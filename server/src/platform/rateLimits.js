@@ -1,5 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import { Problem } from './problems.js';
+import { createTokenBuckets } from './tokenBuckets.js';
 
 const REMEMBERED_KEYS = 100_000;
 
@@ -13,17 +14,20 @@ const ALLOWANCES = {
     from: 'with this credential',
     key: ({ tenant, caller }) => `${tenant.id} ${caller.id}`,
   },
-  // 10,000 kiosks reconnecting at once make about a dozen requests each.
-  tenant: {
-    times: 100,
-    from: 'from this organisation',
-    key: ({ tenant }) => tenant.id,
-  },
   // A whole office may share one address, and a socket starts out anonymous.
   anonymous: { times: 50, from: 'from this address', key: byAddress },
   signIn: { times: 2, from: 'to sign in from this address', key: byAddress },
   // Counted apart, so that a bad token never locks out its neighbours.
   failed: { times: 1, from: 'with invalid credentials', key: byAddress },
+};
+
+// Enough for 10,000 kiosks to reconnect at once.
+const TENANT_ALLOWANCE = { times: 100, burstTimes: 5 };
+
+const tooMany = (reply, from, seconds) => {
+  reply.header('retry-after', seconds);
+  const detail = `Too many requests ${from}. Try again in ${seconds} s.`;
+  return new Problem(429, 'rate_limited', detail);
 };
 
 const anonymousAllowance = request => {
@@ -35,6 +39,10 @@ const anonymousAllowance = request => {
 
 /** Call after the hook that sets `request.tenant`, `.caller` and `.refusal`. */
 export const registerRateLimits = (app, { settings }) => {
+  const admitsTenant = createTokenBuckets({
+    perMinute: TENANT_ALLOWANCE.times * settings.rateLimitPerMinute,
+    burst: TENANT_ALLOWANCE.burstTimes * settings.rateLimitPerMinute,
+  });
   const counters = {};
   app.register(rateLimit, { global: false }).after(() => {
     for (const [name, { times, key }] of Object.entries(ALLOWANCES)) {
@@ -50,12 +58,7 @@ export const registerRateLimits = (app, { settings }) => {
   const spend = async (name, request, reply) => {
     const { isExceeded, ttlInSeconds } = await counters[name](request);
     if (isExceeded) {
-      reply.header('retry-after', ttlInSeconds);
-      throw new Problem(
-        429,
-        'rate_limited',
-        `Too many requests ${ALLOWANCES[name].from}. Try again in ${ttlInSeconds} s.`,
-      );
+      throw tooMany(reply, ALLOWANCES[name].from, ttlInSeconds);
     }
   };
 
@@ -63,7 +66,9 @@ export const registerRateLimits = (app, { settings }) => {
     if (request.caller) {
       // What one credential is refused is not charged to its tenant.
       await spend('credential', request, reply);
-      await spend('tenant', request, reply);
+      if (!admitsTenant(request.tenant.id)) {
+        throw tooMany(reply, 'from this organisation', 1);
+      }
     } else {
       await spend(anonymousAllowance(request), request, reply);
     }
