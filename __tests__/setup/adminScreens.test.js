@@ -84,5 +84,5 @@ test('Fleet Status keeps a change that overtakes a slow list', async () => {
   await pass(6000);
 
   expect(before.data.items).toHaveLength(2);
-  expect(screen.getByText('1 of 1 kiosk online')).toBeOnTheScreen();
+  expect(screen.getByText('1 of 1 tablet online')).toBeOnTheScreen();
 });

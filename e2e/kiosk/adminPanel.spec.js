@@ -125,7 +125,7 @@ test('Fleet Status follows the other kiosks live, offline ones first', async ({
   await expect(rows.filter({ hasText: 'Summit' })).toHaveText(
     /Last heartbeat 10:2\d.*Battery 12%.*Online/,
   );
-  await expect(page.getByText('2 of 2 kiosks online')).toBeVisible();
+  await expect(page.getByText('2 of 2 tablets online')).toBeVisible();
 
   await tenant.api.ok.delete(`/kiosks/${other.id}`);
   await expect(rows).toHaveText([/Harbour/]);

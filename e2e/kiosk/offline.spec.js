@@ -44,7 +44,7 @@ const test = base.extend({
   },
 });
 
-test('Acceptance check 6: a booking made offline is pending, and is saved when the network returns', async ({
+test('acceptance check 6: a booking made offline is pending, and is saved when the network returns', async ({
   page,
   room,
 }) => {
@@ -63,7 +63,7 @@ test('Acceptance check 6: a booking made offline is pending, and is saved when t
   ]);
 });
 
-test('Acceptance check 7: an offline booking whose slot was taken is removed, with a notice', async ({
+test('acceptance check 7: an offline booking whose slot was taken is removed, with a notice', async ({
   page,
   room,
   tenant,

@@ -1,10 +1,11 @@
 import { at, expect, expectAccessible, test } from '../support/test.js';
-import { button, HARBOUR, heading, openRoom } from './door.js';
+import { openRoom } from '../support/kiosk.js';
+import { button, HARBOUR, heading } from './door.js';
 
 const bookingsOf = async (tenant, room) =>
   (await tenant.api.ok.get(`/rooms/${room.id}/bookings?date=2027-03-10`)).items;
 
-test('check 3: with 40 minutes free only 15 and 30 are offered, and booking 30 turns the banner Busy', async ({
+test('acceptance check 3: with 40 minutes free only 15 and 30 are offered, and booking 30 turns the banner Busy', async ({
   page,
   stack,
   tenant,
@@ -41,7 +42,7 @@ test('check 3: with 40 minutes free only 15 and 30 are offered, and booking 30 t
     });
 });
 
-test('check 4: a meeting with no check-in is released after ten minutes and the banner shows Free', async ({
+test('acceptance check 4: a meeting with no check-in is released after ten minutes and the banner shows Free', async ({
   page,
   tenant,
   time,
@@ -69,7 +70,7 @@ test('check 4: a meeting with no check-in is released after ten minutes and the 
     .toMatchObject([{ status: 'released' }]);
 });
 
-test('check 5: extending into the next meeting is refused with a conflict notice', async ({
+test('acceptance check 5: extending into the next meeting is refused with a conflict notice', async ({
   page,
   tenant,
 }) => {
@@ -88,7 +89,7 @@ test('check 5: extending into the next meeting is refused with a conflict notice
   expect((await bookingsOf(tenant, room))[0].end).toBe(at('11:00'));
 });
 
-test('check 8: Find Room lists the same floor first, each free for 30 minutes or more', async ({
+test('acceptance check 8: Find Room lists the same floor first, each free for 30 minutes or more', async ({
   page,
   tenant,
 }) => {

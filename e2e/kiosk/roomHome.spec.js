@@ -1,12 +1,6 @@
+import { openRoom } from '../support/kiosk.js';
 import { at, expect, expectAccessible, test } from '../support/test.js';
-import {
-  button,
-  fingerOn,
-  HARBOUR,
-  heading,
-  openRoom,
-  rightEndOf,
-} from './door.js';
+import { button, fingerOn, HARBOUR, heading, rightEndOf } from './door.js';
 
 test('a tap on the timeline opens the nearest meeting, and an idle minute closes it', async ({
   page,

@@ -77,7 +77,7 @@ test('acceptance check 2: after setup Room Home shows the room and its meetings,
   expect((await admin.get('/rooms')).status).toBe(200);
 
   await page.getByLabel('Search rooms').fill('SUD cafe');
-  await expect(button(page, 'Café Süd')).toContainText('Has a kiosk');
+  await expect(button(page, 'Café Süd')).toContainText('Has a tablet');
   await expect(button(page, 'Harbour')).toBeHidden();
   await expectAccessible(page);
   await page.getByLabel('Search rooms').fill('east');

@@ -1,7 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { overlaps } from '@sidelight/rules';
 
-export const SCHEDULE_KEY = ['schedule'];
+const SCHEDULE_KEY = ['schedule'];
 
 export const isScheduleQuery = query => query.queryKey[0] === SCHEDULE_KEY[0];
 

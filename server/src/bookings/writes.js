@@ -1,7 +1,6 @@
 import {
   BOOKING_ACTIONS,
   DAY,
-  MAX_TAP_AGE,
   MINUTE,
   bookNow,
   findConflict,
@@ -12,6 +11,7 @@ import {
 import { mayAct, mayBook, requireReach } from '../kiosks/reach.js';
 import { audit } from '../platform/audit.js';
 import { Problem, found, invalid } from '../platform/problems.js';
+import { tapTime } from '../platform/tapTime.js';
 import { lockRoom } from '../rooms/roomQueries.js';
 import { selectTouching } from './bookingQueries.js';
 import { allowed } from './refusals.js';
@@ -19,17 +19,6 @@ import { releaseDue } from './release.js';
 import { CANCELLED, saveBooking, toBooking } from './saveBooking.js';
 
 const LONGEST_DAYS = 366;
-
-/** The time at which an action is judged: a kiosk's tap, otherwise now. */
-export const tapTime = ({ caller, body }, now) => {
-  if (caller.kind !== 'kiosk' || !body.at) {
-    return now;
-  }
-  if (toMs(body.at) < now - MAX_TAP_AGE) {
-    throw invalid(`at is more than ${MAX_TAP_AGE / DAY} days ago.`);
-  }
-  return Math.min(toMs(body.at), now);
-};
 
 // A write can come between a release's time and the sweep that records it.
 const settled = async (tx, room, bookings, now) => {

@@ -1,7 +1,7 @@
 import { MANAGERS, READERS } from '../platform/access.js';
 import { audit } from '../platform/audit.js';
 import { pageByName, pageOf, pageQuery } from '../platform/paging.js';
-import { found, invalid } from '../platform/problems.js';
+import { Problem, found } from '../platform/problems.js';
 import * as is from '../platform/schemas.js';
 import { selectRooms } from '../rooms/roomQueries.js';
 import { saveRoom } from '../rooms/saveRoom.js';
@@ -32,9 +32,14 @@ const shown = ({ id, provider, name, settings, roomCount }) => ({
 });
 
 const insert = async (tx, row) => {
+  await tx`select from tenants for no key update`;
   const existing = await tx`select from calendar_connections`;
   if (existing.length >= MAX_CONNECTIONS) {
-    throw invalid(`There can be ${MAX_CONNECTIONS} calendar accounts at most.`);
+    throw new Problem(
+      409,
+      'limit_reached',
+      `There can be ${MAX_CONNECTIONS} calendar accounts at most.`,
+    );
   }
   return tx`insert into calendar_connections ${tx(row)} returning *`;
 };

@@ -1,5 +1,5 @@
 import { refuseDeskCode } from '@sidelight/rules';
-import { tapTime } from '../bookings/writes.js';
+import { tapTime } from '../platform/tapTime.js';
 import { idempotencyHeaders, transactOnce } from '../platform/idempotency.js';
 import { found } from '../platform/problems.js';
 import * as is from '../platform/schemas.js';

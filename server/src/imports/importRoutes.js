@@ -7,20 +7,18 @@ import * as is from '../platform/schemas.js';
 import { OUTCOMES, planImport } from './planImport.js';
 import { readTable } from './readTable.js';
 
-const listOf = items => ({ type: 'array', items });
-
 const planSchema = is.object({
   counts: is.object(Object.fromEntries(OUTCOMES.map(one => [one, is.integer]))),
-  ignoredColumns: listOf(is.string),
-  unknownSites: listOf(is.string),
-  rows: listOf(
+  ignoredColumns: is.listOf(is.string),
+  unknownSites: is.listOf(is.string),
+  rows: is.listOf(
     is.object({
       row: is.integer,
       name: is.string,
       site: is.orNull(is.string),
       outcome: is.oneOf(OUTCOMES),
-      problems: listOf(is.string),
-      changes: listOf(
+      problems: is.listOf(is.string),
+      changes: is.listOf(
         is.object({ column: is.string, from: is.string, to: is.string }),
       ),
     }),

@@ -38,6 +38,7 @@ export const webLink = matching(WEB_LINK, 'be an http or https address', {
 });
 
 export const text = maxLength => ({ type: 'string', maxLength });
+export const listOf = items => ({ type: 'array', items });
 export const oneOf = values => ({ type: 'string', enum: values });
 
 export const orNull = schema => ({

@@ -87,9 +87,7 @@ export const addSessionRoutes = app => {
           select *, id = ${request.caller.id} as current from credentials c
           where ${isSession(sql)} and is_live(c)
             and (kind = 'employee') = ${request.query.of === 'employees'}
-            and strpos(lower(concat_ws(' ', name, email)), lower(${
-              request.query.search
-            })) > 0`,
+            and matches(${request.query.search}, concat_ws(' ', name, email))`,
       ),
   });
 

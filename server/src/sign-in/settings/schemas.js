@@ -1,21 +1,19 @@
 import * as is from '../../platform/schemas.js';
 
-const listOf = items => ({ type: 'array', items });
-
 const settings = is.object(
   {
     protocol: is.oneOf(['oidc', 'saml']),
     issuer: is.string,
     adminClaim: is.orNull(is.string),
-    adminValues: listOf(is.string),
-    adminEmails: listOf(is.string),
+    adminValues: is.listOf(is.string),
+    adminEmails: is.listOf(is.string),
     phoneOnly: is.boolean,
   },
   {
     clientId: is.string,
     metadataUrl: is.string,
     metadataXml: is.string,
-    certificates: listOf(
+    certificates: is.listOf(
       is.object({ fingerprint: is.string, expiresAt: is.string }),
     ),
   },
@@ -23,7 +21,7 @@ const settings = is.object(
 
 const testResult = is.object({
   passed: is.boolean,
-  findings: listOf(
+  findings: is.listOf(
     is.object({
       check: is.oneOf(['response', 'admin', 'fresh', 'profile']),
       status: is.oneOf(['passed', 'advice', 'failed']),

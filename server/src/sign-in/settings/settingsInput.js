@@ -7,7 +7,7 @@ import { onRefusal } from '../refusal.js';
 import { SECRET_PURPOSE } from './settingsStore.js';
 
 const filled = maxLength => is.matching(/\S/, 'not be blank', { maxLength });
-const listOf = items => ({ type: 'array', items, maxItems: 200 });
+const shortListOf = items => ({ ...is.listOf(items), maxItems: 200 });
 const address = is.matching(/^[^\s@]+@[^\s@]+$/, 'be an email address', {
   maxLength: 254,
   examples: ['admin@example.com'],
@@ -22,8 +22,8 @@ export const settingsInput = is.object(
     metadataUrl: is.webLink,
     metadataXml: filled(200_000),
     adminClaim: is.orNull(is.text(500)),
-    adminValues: listOf(filled(500)),
-    adminEmails: listOf(address),
+    adminValues: shortListOf(filled(500)),
+    adminEmails: shortListOf(address),
     phoneOnly: is.boolean,
   },
 );
