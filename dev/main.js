@@ -27,7 +27,7 @@ const announce = stack => {
   const line = (label, text) => `  ${label.padEnd(16)}${text}`;
   const lines = [
     '\nSidelight is running.',
-    line('Kiosk preview', `${stack.url}/kiosk/`),
+    line('Tablet preview', `${stack.url}/kiosk/`),
     line('Room calendars', stack.calendar.url),
     ...tenants.flatMap(({ name, serverUrl, consoleUrl }) => [
       `\n${name}`,
