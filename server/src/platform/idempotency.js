@@ -27,8 +27,29 @@ const sortKeys = (key, value) =>
     ? Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1))
     : value;
 
-const asAnswer = working =>
-  working.then(
+const answerOnce = async (tx, request, key, work) => {
+  const credentialId = request.caller.id;
+  const requestHash = sha256(
+    JSON.stringify([request.method, request.url, request.body], sortKeys),
+  );
+  const [, [first]] = await tx.batch([
+    tx`select pg_advisory_xact_lock(hashtextextended(${
+      credentialId + key
+    }, 0))`,
+    tx`select request_hash, answer from idempotency_keys
+       where credential_id = ${credentialId} and key = ${key}`,
+  ]);
+  if (first && first.requestHash !== requestHash) {
+    throw new Problem(
+      422,
+      'idempotency_mismatch',
+      'This Idempotency-Key was used for a different request.',
+    );
+  }
+  if (first) {
+    return first.answer;
+  }
+  const answer = await work(tx).then(
     result => ({ result }),
     error => {
       if (!(error instanceof Problem) || error.status >= 429) {
@@ -39,49 +60,24 @@ const asAnswer = working =>
       };
     },
   );
-
-// A repeat does the work again, and the key's uniqueness then rolls it back.
-const answerOnce = async ({ db, caller, method, url, body }, key, work) => {
-  const requestHash = sha256(JSON.stringify([method, url, body], sortKeys));
-  try {
-    return await db.transact(async tx => {
-      const answer = await asAnswer(work(tx));
-      await tx`
-        insert into idempotency_keys (credential_id, key, request_hash, answer)
-        values (${caller.id}, ${key}, ${requestHash}, ${tx.json(answer)})`;
-      return answer;
-    });
-  } catch (error) {
-    if (error.constraint_name !== 'idempotency_keys_pkey') {
-      throw error;
-    }
-  }
-  const [first] = await db.read(
-    sql => sql`
-      select request_hash, answer from idempotency_keys
-      where credential_id = ${caller.id} and key = ${key}`,
-  );
-  if (first.requestHash !== requestHash) {
-    throw new Problem(
-      422,
-      'idempotency_mismatch',
-      'This Idempotency-Key was used for a different request.',
-    );
-  }
-  return first.answer;
+  await tx`
+    insert into idempotency_keys (credential_id, key, request_hash, answer)
+    values (${credentialId}, ${key}, ${requestHash}, ${tx.json(answer)})`;
+  return answer;
 };
 
 /**
- * Commits the async `work(tx)` at most once for the request's Idempotency-Key.
- * `work` changes nothing outside the database. A Problem is an answer too and is
- * committed, so it refuses before it writes.
+ * Runs the async `work(tx)` at most once for the request's Idempotency-Key. A
+ * Problem is an answer too and is committed, so `work` refuses before it writes.
  */
 export const transactOnce = async (request, work) => {
   const key = request.headers['idempotency-key'];
   if (!key) {
     return request.db.transact(work);
   }
-  const { result, refusal } = await answerOnce(request, key, work);
+  const { result, refusal } = await request.db.transact(tx =>
+    answerOnce(tx, request, key, work),
+  );
   if (refusal) {
     throw new Problem(...refusal);
   }
