@@ -1,6 +1,8 @@
 // These run as ES modules. The app's tests need Babel: __tests__/jest.config.js.
 module.exports = {
   testTimeout: 60_000,
+  // More would not fit in a default PostgreSQL's 100 connections.
+  maxWorkers: 3,
   projects: [
     {
       displayName: 'rules',
