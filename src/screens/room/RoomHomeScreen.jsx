@@ -15,10 +15,10 @@ const RoomHomeScreen = () => {
   const format = useFormat();
   const { px, largeText } = useTheme();
   const status = useRoomStatus();
-  // A tap shows on the banner first; the day beside it follows a frame later.
-  const agendaStatus = useDeferredValue(status);
+  // A tap shows on the banner first; the rest follows a frame later.
+  const laterStatus = useDeferredValue(status);
   const actions = (
-    <ActionRow whyNotBookable={whyNotBookable(t, format, status)} />
+    <ActionRow whyNotBookable={whyNotBookable(t, format, laterStatus)} />
   );
   const gap = px(spacing.lg);
 
@@ -30,7 +30,7 @@ const RoomHomeScreen = () => {
             <StatusBanner status={status} />
             {!largeText && actions}
           </View>
-          <Agenda status={agendaStatus} />
+          <Agenda status={laterStatus} />
         </View>
         {largeText && actions}
       </View>
