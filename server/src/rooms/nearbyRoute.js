@@ -24,7 +24,8 @@ const nearbyRoom = is.object({
 });
 
 // A released slot stays taken while one of its kiosks may hold a check-in.
-const selectFreeRooms = (sql, origin, now) => {
+// The search stops at the floors on which `enough` free rooms are reached.
+const selectFreeRooms = (sql, { origin, now, enough }) => {
   const today = dayRange(localDate(now, origin.timezone), origin.timezone);
   const ahead = {
     start: now,
@@ -32,7 +33,10 @@ const selectFreeRooms = (sql, origin, now) => {
   };
   return sql`
     select r.id, r.name, r.floor, r.zone, r.capacity, taken.start as free_until
-    from rooms r, lateral (
+    from (
+      select *, abs(floor - ${origin.floor}) as floors from rooms
+      where site_id = ${origin.siteId} and id <> ${origin.id} order by floors
+    ) r, lateral (
       select min(start) as start
       from (${selectTouching(sql, sql`r.id`, ahead)}) b
       where status in ('scheduled', 'checkedIn') or (status = 'released'
@@ -40,9 +44,9 @@ const selectFreeRooms = (sql, origin, now) => {
           select from kiosks k where k.room_id = r.id and (not online
             or coalesce(queue_empty_at, paired_at) < b.release_at)))
     ) taken
-    where r.site_id = ${origin.siteId} and r.id <> ${origin.id}
-      and (taken.start is null
-        or taken.start >= ${new Date(now + NEARBY_FREE_MINUTES * MINUTE)})`;
+    where taken.start is null
+      or taken.start >= ${new Date(now + NEARBY_FREE_MINUTES * MINUTE)}
+    order by r.floors fetch first (${enough}::bigint) rows with ties`;
 };
 
 export const addNearbyRoute = (app, { clock }) => {
@@ -59,8 +63,9 @@ export const addNearbyRoute = (app, { clock }) => {
       const { db, query } = request;
       const after = readCursor(query, 3);
       const origin = await readRoom(request);
+      const enough = after ? Number.MAX_SAFE_INTEGER : query.limit + 1;
       const free = await db.read(sql =>
-        selectFreeRooms(sql, origin, clock.now()),
+        selectFreeRooms(sql, { origin, now: clock.now(), enough }),
       );
       const compare = byDistanceFrom(origin);
       const last = after && {

@@ -142,6 +142,26 @@ describe('nearby', () => {
     ]);
   });
 
+  test('pages of any size list the same rooms, above and below alike', async () => {
+    await add('Zeta', 4, 'west');
+    await add('Far', 7, 'east');
+    await add('Taken', 3, 'east', '05:00', '11:00');
+    await add('Room 10', 4, 'west');
+    await add('Room 9', 2, 'west');
+    await add('Same wing', 2, 'east');
+    for (const limit of [1, 2, 3, 4, 5]) {
+      let page = await nearby(`limit=${limit}`);
+      const rooms = [...page.items];
+      while (page.nextCursor) {
+        page = await nearby(`limit=${limit}&cursor=${page.nextCursor}`);
+        rooms.push(...page.items);
+      }
+      expect(rooms.map(({ name }) => name).join(', ')).toBe(
+        'Same wing, Room 9, Room 10, Zeta, Far',
+      );
+    }
+  });
+
   test('a released slot is not offered while its kiosk may hold a check-in', async () => {
     const kiosk = await office.tenant.pair(
       await add('Quiet', 3, 'east', '10:30', '12:00'),
