@@ -1,6 +1,6 @@
 import { MAX_PAGE_SIZE } from '@sidelight/rules';
 import { invalid } from './problems.js';
-import { integer, object, orNull, string, text } from './schemas.js';
+import { integer, listOf, object, orNull, string, text } from './schemas.js';
 
 /** The query of a list route, with any filters of its own. */
 export const pageQuery = (filters, defaultSize = 200) =>
@@ -20,7 +20,7 @@ export const pageQuery = (filters, defaultSize = 200) =>
 
 export const pageOf = (item, extra) =>
   object({
-    items: { type: 'array', items: item },
+    items: listOf(item),
     nextCursor: orNull(string),
     ...extra,
   });
