@@ -11,7 +11,12 @@ const LONG_LIVED = ['kiosk', 'apiKey', 'readOnlyKey'];
  * credential: every transaction checks anew that it is still good.
  */
 export const createIdentifier = ({ acrossTenants, context: { asTenant } }) => {
-  const cache = new LRUCache({ max: 50_000, ttl: 10 * 60_000 });
+  // Any other resolution sets a timer for each millisecond of traffic.
+  const cache = new LRUCache({
+    max: 50_000,
+    ttl: 10 * 60_000,
+    ttlResolution: 0,
+  });
   const tenants = new LRUCache({ max: 10_000, ttl: 1000 });
 
   // Keeps a flood of requests off the few connections that the sweeps share.

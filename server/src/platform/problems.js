@@ -3,7 +3,11 @@ import { STATUS_CODES } from 'node:http';
 /** A refusal in the API's own format: a stable code and a detail for people. */
 export class Problem extends Error {
   constructor(status, code, detail, extra = {}) {
+    // Nobody reads a refusal's stack, and a flood would pay for each one.
+    const { stackTraceLimit } = Error;
+    Error.stackTraceLimit = 0;
     super(detail);
+    Error.stackTraceLimit = stackTraceLimit;
     Object.assign(this, { status, code, extra });
   }
 

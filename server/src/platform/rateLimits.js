@@ -39,7 +39,7 @@ const anonymousAllowance = request => {
 
 /** Call after the hook that sets `request.tenant`, `.caller` and `.refusal`. */
 export const registerRateLimits = (app, { settings }) => {
-  const admitsTenant = createTokenBuckets({
+  const tenants = createTokenBuckets({
     perMinute: TENANT_ALLOWANCE.times * settings.rateLimitPerMinute,
     burst: TENANT_ALLOWANCE.burstTimes * settings.rateLimitPerMinute,
   });
@@ -62,15 +62,21 @@ export const registerRateLimits = (app, { settings }) => {
     }
   };
 
-  app.addHook('onRequest', async (request, reply) => {
-    if (request.caller) {
-      // What one credential is refused is not charged to its tenant.
-      await spend('credential', request, reply);
-      if (!admitsTenant(request.tenant.id)) {
-        throw tooMany(reply, 'from this organisation', 1);
-      }
-    } else {
-      await spend(anonymousAllowance(request), request, reply);
+  const checkTenant = (request, reply) => {
+    if (tenants.isEmpty(request.tenant.id)) {
+      throw tooMany(reply, 'from this organisation', 1);
     }
+  };
+
+  app.addHook('onRequest', async (request, reply) => {
+    if (!request.caller) {
+      return spend(anonymousAllowance(request), request, reply);
+    }
+    // What one of the two limits refuses is not charged to the other.
+    checkTenant(request, reply);
+    await spend('credential', request, reply);
+    // Another request may have taken the last token meanwhile.
+    checkTenant(request, reply);
+    tenants.spend(request.tenant.id);
   });
 };

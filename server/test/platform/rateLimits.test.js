@@ -62,6 +62,17 @@ test('many credentials share a limit that binds only their tenant', async () => 
   now.mockRestore();
 });
 
+test("what the tenant's limit refuses costs the credential nothing", async () => {
+  const now = jest.spyOn(Date, 'now').mockReturnValue(0);
+  for (let key = 0; key < 5; key += 1) {
+    await served(LIMIT, { as: `key-${key}` });
+  }
+  expect(await served(10 * LIMIT, { as: 'patient' })).toBe(0);
+  now.mockReturnValue(30_000);
+  expect(await served(10 * LIMIT, { as: 'patient' })).toBe(LIMIT);
+  now.mockRestore();
+});
+
 test.each([
   ['anonymous requests', {}, 50],
   ['sign-ins', { url: '/t/a/auth/start' }, 2],
