@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import postgres from 'postgres';
 import { accessRefused } from './problems.js';
+import { shareReaders } from './readLanes.js';
 
 export const TENANT_ROLE = 'sidelight_tenant';
 
@@ -52,11 +53,12 @@ export const openDatabase = (settings, listeners) => {
   // and several travel in one packet.
   const readerCount = Math.ceil(settings.databasePoolSize / 4);
   const writerCount = settings.databasePoolSize - readerCount;
-  const readers = openPool(readerCount);
+  const readers = Array.from({ length: readerCount }, () => openPool(1));
   const pool = openPool(writerCount);
 
   // A busy tenant queues behind its own share, not in front of the others.
   const writeShare = perTenantLimit(Math.ceil(writerCount / 2));
+  const inLane = shareReaders(readers);
   const readShare = perTenantLimit(readerCount * READS_PER_CONNECTION);
 
   const asTenant = (tenantId, credentialId = null) => {
@@ -76,18 +78,19 @@ export const openDatabase = (settings, listeners) => {
       tenantId,
 
       /** One round trip. `build(sql)` returns a query, or an array of them. */
-      async read(build) {
-        const queries = build(readers);
-        const results = await readShare(tenantId)(() =>
-          readers.batch([enter(readers)].concat(queries)),
-        ).catch(explainRefusal);
-        return Array.isArray(queries) ? results.slice(1) : results[1];
-      },
+      read: build =>
+        readShare(tenantId)(inLane, tenantId, async sql => {
+          const queries = build(sql);
+          const [, ...results] = await sql.batch([enter(sql)].concat(queries));
+          // Rows left in a batch outlive minor collections and triple their pauses.
+          const rows = results.map(result => result.splice(0));
+          return Array.isArray(queries) ? rows : rows[0];
+        }).catch(explainRefusal),
 
       /** `tx.publish({ type, data })` runs every listener in the transaction. */
       transact: work => writeShare(tenantId)(begin, work).catch(explainRefusal),
     };
   };
 
-  return { pool, readers, asTenant };
+  return { pool, pools: [pool, ...readers], asTenant };
 };

@@ -12,18 +12,18 @@ import { checkIsolation, checkSecretKey } from './startupChecks.js';
 export const openPlatform = async ({ settings, clock, ...handedIn }) => {
   const listeners = [];
   const acrossTenants = openAcrossTenants(settings);
-  const { pool, readers, asTenant } = openDatabase(settings, listeners);
+  const { pool, pools, asTenant } = openDatabase(settings, listeners);
   const secrets = createSecrets(settings.secretKey);
   const outbound = createOutbound({ allow: settings.outboundAllow });
   const close = () =>
     Promise.all([
       outbound.close(),
-      ...[pool, readers, acrossTenants.sql].map(sql => sql.end({ timeout: 5 })),
+      ...[...pools, acrossTenants.sql].map(sql => sql.end({ timeout: 5 })),
     ]);
 
   try {
     await migrate(acrossTenants.sql, settings.databaseUrl);
-    await checkIsolation(pool);
+    await Promise.all(pools.map(checkIsolation));
     await checkSecretKey(acrossTenants.sql, secrets);
   } catch (error) {
     await close();
@@ -33,7 +33,7 @@ export const openPlatform = async ({ settings, clock, ...handedIn }) => {
     context: { ...handedIn, settings, clock, asTenant, secrets, outbound },
     acrossTenants,
     pool,
-    readers,
+    pools,
     listeners,
     close,
   };

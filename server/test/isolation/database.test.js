@@ -125,8 +125,11 @@ describe.each(ACCOUNTS)('as %s', (_, account) => {
     const disturbances = [
       tenant => failMidway(tenant, tx => tx`select 1 / 0`),
       tenant => failMidway(tenant, () => Promise.reject(new Problem(409))),
-      async () =>
-        expect(await server.app.platform.pool`table rooms`).toHaveLength(0),
+      async () => {
+        for (const sql of server.app.platform.pools) {
+          expect(await sql`table rooms`).toHaveLength(0);
+        }
+      },
     ];
 
     let next = 0;

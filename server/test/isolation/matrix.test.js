@@ -174,7 +174,8 @@ describe.each(ACCOUNTS)('as %s', (_, account) => {
       const all = sql =>
         sql`select to_jsonb(t) as row from ${sql(name)} t order by 1`;
       const inside = (await theirs.db.read(all)).map(({ row }) => row);
-      const outside = [...(await all(server.app.platform.pool))];
+      const { pools } = server.app.platform;
+      const outside = (await Promise.all(pools.map(all))).flat();
       expect({ name, isFurnished: rows.length > 0, inside, outside }).toEqual({
         name,
         isFurnished: true,
