@@ -12,6 +12,7 @@ import { openPlatform } from './platform/openPlatform.js';
 import { notFound } from './platform/problems.js';
 import { registerRateLimits } from './platform/rateLimits.js';
 import { createSweeper, retentionSweep } from './platform/sweeper.js';
+import { createTurns } from './platform/turns.js';
 import { acceptEmptyBodies, validationOptions } from './platform/validation.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
@@ -45,9 +46,11 @@ const addRoutes = async (app, { context, pool }, features) => {
   );
   await app.register(
     async scope => {
+      const inTurn = createTurns();
       scope.addHook('onRequest', (request, reply, done) => {
         reply.headers(API_HEADERS);
-        done();
+        // First of all, so that looking up a flood's tokens waits its turn too.
+        inTurn(request.params.slug, done);
       });
       identifyRequests(scope, context.identify);
       await registerRateLimits(scope, context);

@@ -3,79 +3,122 @@ import { enqueueEvent } from '../../src/webhooks/enqueue.js';
 import { eventually } from '../support/eventually.js';
 import { startReceiver } from '../support/receiver.js';
 import { startServer } from '../support/server.js';
+import { ACCOUNTS } from './accounts.js';
 
-let server, noisy, prompt, silent;
+describe.each(ACCOUNTS)('as %s', (_, account) => {
+  let server, noisy, prompt, silent;
 
-beforeAll(async () => {
-  server = await startServer();
-});
-afterAll(() => server.close());
+  beforeAll(async () => {
+    server = await startServer({
+      ...account,
+      env: { DATABASE_POOL_SIZE: '12' },
+    });
+  });
+  afterAll(() => server.close());
 
-beforeEach(async () => {
-  noisy = await server.addTenant();
-  [prompt, silent] = await Promise.all([startReceiver(), startReceiver(null)]);
-});
-afterEach(async () => {
-  await noisy.db.transact(tx => tx`delete from webhooks`);
-  prompt.close();
-  silent.close();
-});
+  beforeEach(async () => {
+    noisy = await server.addTenant();
+    [prompt, silent] = await Promise.all([
+      startReceiver(),
+      startReceiver(null),
+    ]);
+  });
+  afterEach(async () => {
+    await noisy.db.transact(tx => tx`delete from webhooks`);
+    prompt.close();
+    silent.close();
+  });
 
-const bookUnattended = async tenant => {
-  const room = await tenant.addRoom({ checkInRequired: true });
-  const now = server.clock.now();
-  return tenant.book(room, now, now + HOUR);
-};
+  const bookUnattended = async tenant => {
+    const room = await tenant.addRoom({ checkInRequired: true });
+    const now = server.clock.now();
+    return tenant.book(room, now, now + HOUR);
+  };
 
-const expectAnotherTenantsRelease = async () => {
-  const quiet = await server.addTenant();
-  await prompt.subscribe(quiet, ['booking.released']);
-  const { id } = await bookUnattended(quiet);
-  server.clock.advance(10 * MINUTE);
-  const [{ event }] = await prompt.received(1);
-  expect(event.data).toMatchObject({ id, status: 'released' });
-};
+  const expectAnotherTenantsRelease = async () => {
+    const quiet = await server.addTenant();
+    await prompt.subscribe(quiet, ['booking.released']);
+    const { id } = await bookUnattended(quiet);
+    server.clock.advance(10 * MINUTE);
+    const [{ event }] = await prompt.received(1);
+    expect(event.data).toMatchObject({ id, status: 'released' });
+  };
 
-test("a flood of jobs for silent receivers delays no other tenant's release", async () => {
-  for (let count = 0; count < 20; count += 1) {
-    await silent.subscribe(noisy);
-  }
-  const event = { type: 'booking.created', data: {} };
-  await noisy.db.transact(tx =>
-    tx.batch(
-      Array.from({ length: 100 }, () =>
-        enqueueEvent(tx, tx`true`, event, Date.now()),
+  test("a flood of jobs for silent receivers delays no other tenant's release", async () => {
+    for (let count = 0; count < 20; count += 1) {
+      await silent.subscribe(noisy);
+    }
+    const event = { type: 'booking.created', data: {} };
+    await noisy.db.transact(tx =>
+      tx.batch(
+        Array.from({ length: 100 }, () =>
+          enqueueEvent(tx, tx`true`, event, Date.now()),
+        ),
       ),
-    ),
-  );
-  await silent.received(4);
+    );
+    await silent.received(4);
 
-  await expectAnotherTenantsRelease();
-  const [jobs] = await server.ownerSql`
+    await expectAnotherTenantsRelease();
+    const [jobs] = await server.ownerSql`
     select count(*)::int as waiting, count(locked_at)::int as running
     from graphile_worker.jobs where starts_with(queue_name, ${noisy.id})`;
-  expect(jobs.waiting).toBeGreaterThanOrEqual(2000);
-  expect(jobs.running).toBeLessThanOrEqual(4);
-});
+    expect(jobs.waiting).toBeGreaterThanOrEqual(2000);
+    expect(jobs.running).toBeLessThanOrEqual(4);
+  });
 
-test("requests stuck behind one tenant's lock delay no other's release", async () => {
-  const { id } = await bookUnattended(noisy);
-  let stuck;
-  // As during a long import, with more requests than the pool has connections.
-  await server.ownerSql.begin(async tx => {
-    await tx`select from rooms where tenant_id = ${noisy.id} for update`;
-    stuck = Array.from({ length: 30 }, () =>
-      noisy.api.delete(`/bookings/${id}`),
-    );
-    await eventually(async () =>
-      expect(
-        await server.ownerSql`
+  test("requests stuck behind one tenant's lock delay no other's release", async () => {
+    const { id } = await bookUnattended(noisy);
+    let stuck;
+    // As during a long import, with more requests than the pool has connections.
+    await server.ownerSql.begin(async tx => {
+      await tx`select from rooms where tenant_id = ${noisy.id} for update`;
+      stuck = Array.from({ length: 30 }, () =>
+        noisy.api.delete(`/bookings/${id}`),
+      );
+      await eventually(async () =>
+        expect(
+          await server.ownerSql`
           select from pg_stat_activity
           where datname = current_database() and wait_event_type = 'Lock'`,
-      ).not.toHaveLength(0),
-    );
-    await expectAnotherTenantsRelease();
+        ).not.toHaveLength(0),
+      );
+      await expectAnotherTenantsRelease();
+    });
+    const statuses = (await Promise.all(stuck)).map(({ status }) => status);
+    expect(new Set(statuses)).toEqual(new Set([200]));
   });
-  const statuses = (await Promise.all(stuck)).map(({ status }) => status);
-  expect(new Set(statuses)).toEqual(new Set([200]));
+
+  test("reads stuck in one tenant's backlog hold up no other's", async () => {
+    const quiet = await server.addTenant();
+    const room = await quiet.addRoom();
+    let stuck;
+    await server.ownerSql.begin(async tx => {
+      await tx`select pg_advisory_xact_lock(1)`;
+      stuck = Array.from({ length: 100 }, () =>
+        noisy.db.read(sql => sql`select pg_advisory_xact_lock_shared(1)`),
+      );
+      const pages = await Promise.all(
+        Array.from({ length: 5 }, () => quiet.api.ok.get('/rooms')),
+      );
+      expect(pages).toMatchObject(Array(5).fill({ items: [{ id: room.id }] }));
+    });
+    expect(await Promise.all(stuck)).toHaveLength(100);
+  });
+
+  test("a request overtakes another tenant's flood", async () => {
+    const quiet = await server.addTenant();
+    const answered = [];
+    // With its token known, this is refused without the database and its timing.
+    const ask = async ({ slug, api }) => {
+      await server.app.inject({
+        url: `/t/${slug}/bookings/malformed`,
+        headers: { authorization: `Bearer ${api.token}` },
+      });
+      answered.push(slug);
+    };
+    await Promise.all([noisy, quiet].map(ask));
+    answered.length = 0;
+    await Promise.all([...Array(200).fill(noisy), quiet].map(ask));
+    expect(answered.indexOf(quiet.slug)).toBeLessThan(100);
+  });
 });
