@@ -10,5 +10,7 @@ export const byDistanceFrom = origin => {
   return (a, b) =>
     floors(a) - floors(b) ||
     zones(a) - zones(b) ||
-    names.compare(a.name, b.name);
+    names.compare(a.name, b.name) ||
+    // "B 1" and "B 01" collate alike, and a page could end between them.
+    Number(a.name > b.name) - Number(a.name < b.name);
 };

@@ -148,6 +148,7 @@ describe('nearby', () => {
     await add('Taken', 3, 'east', '05:00', '11:00');
     await add('Room 10', 4, 'west');
     await add('Room 9', 2, 'west');
+    await add('Room 09', 2, 'west');
     await add('Same wing', 2, 'east');
     for (const limit of [1, 2, 3, 4, 5]) {
       let page = await nearby(`limit=${limit}`);
@@ -157,7 +158,7 @@ describe('nearby', () => {
         rooms.push(...page.items);
       }
       expect(rooms.map(({ name }) => name).join(', ')).toBe(
-        'Same wing, Room 9, Room 10, Zeta, Far',
+        'Same wing, Room 09, Room 9, Room 10, Zeta, Far',
       );
     }
   });
