@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import postgres from 'postgres';
 import { accessRefused } from './problems.js';
-import { shareReaders } from './readLanes.js';
+import { openReadLanes } from './readLanes.js';
 
 export const TENANT_ROLE = 'sidelight_tenant';
 
@@ -38,9 +38,9 @@ const explainRefusal = error => {
  * for life, so a query outside `read` and `transact` sees no row.
  */
 export const openDatabase = (settings, listeners) => {
-  const openPool = max =>
+  const openPool = options =>
     connect(settings.databaseUrl, {
-      max,
+      ...options,
       connection: {
         role: TENANT_ROLE,
         application_name: 'sidelight',
@@ -53,12 +53,13 @@ export const openDatabase = (settings, listeners) => {
   // and several travel in one packet.
   const readerCount = Math.ceil(settings.databasePoolSize / 4);
   const writerCount = settings.databasePoolSize - readerCount;
-  const readers = Array.from({ length: readerCount }, () => openPool(1));
-  const pool = openPool(writerCount);
+  const readers = openReadLanes(readerCount, options =>
+    openPool({ ...options, max: 1 }),
+  );
+  const pool = openPool({ max: writerCount });
 
   // A busy tenant queues behind its own share, not in front of the others.
   const writeShare = perTenantLimit(Math.ceil(writerCount / 2));
-  const inLane = shareReaders(readers);
   const readShare = perTenantLimit(readerCount * READS_PER_CONNECTION);
 
   const asTenant = (tenantId, credentialId = null) => {
@@ -79,7 +80,7 @@ export const openDatabase = (settings, listeners) => {
 
       /** One round trip. `build(sql)` returns a query, or an array of them. */
       read: build =>
-        readShare(tenantId)(inLane, tenantId, async sql => {
+        readShare(tenantId)(readers.run, tenantId, async sql => {
           const queries = build(sql);
           const [, ...results] = await sql.batch([enter(sql)].concat(queries));
           // Rows left in a batch outlive minor collections and triple their pauses.
@@ -92,5 +93,5 @@ export const openDatabase = (settings, listeners) => {
     };
   };
 
-  return { pool, pools: [pool, ...readers], asTenant };
+  return { pool, pools: [pool, ...readers.connections], asTenant };
 };

@@ -18,14 +18,26 @@ export const createIdentifier = ({ acrossTenants, context: { asTenant } }) => {
     ttlResolution: 0,
   });
   const tenants = new LRUCache({ max: 10_000, ttl: 1000 });
+  const lookUps = new Map();
 
-  // Keeps a flood of requests off the few connections that the sweeps share.
-  const findTenant = async slug => {
-    const tenant = SLUG.test(slug) && (await acrossTenants.findTenant(slug));
+  const lookUp = async slug => {
+    const tenant = await acrossTenants.findTenant(slug);
     if (tenant && !tenant.suspendedAt) {
       tenants.set(slug, tenant);
     }
     return tenant;
+  };
+
+  // The sweeps share these few connections. A suspended or deleted tenant is not
+  // cached, so that it works at once when back, but its fleet shares one query.
+  const findTenant = slug => {
+    if (SLUG.test(slug) && !lookUps.has(slug)) {
+      lookUps.set(
+        slug,
+        lookUp(slug).finally(() => lookUps.delete(slug)),
+      );
+    }
+    return lookUps.get(slug);
   };
 
   /** Answers { tenant, caller, db }, or as much of it as is known and a refusal. */

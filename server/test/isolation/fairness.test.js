@@ -1,4 +1,6 @@
+import { jest } from '@jest/globals';
 import { HOUR, MINUTE } from '@sidelight/rules';
+import { openDatabase } from '../../src/platform/database.js';
 import { enqueueEvent } from '../../src/webhooks/enqueue.js';
 import { eventually } from '../support/eventually.js';
 import { startReceiver } from '../support/receiver.js';
@@ -88,21 +90,48 @@ describe.each(ACCOUNTS)('as %s', (_, account) => {
     expect(new Set(statuses)).toEqual(new Set([200]));
   });
 
-  test("reads stuck in one tenant's backlog hold up no other's", async () => {
-    const quiet = await server.addTenant();
-    const room = await quiet.addRoom();
-    let stuck;
-    await server.ownerSql.begin(async tx => {
-      await tx`select pg_advisory_xact_lock(1)`;
-      stuck = Array.from({ length: 100 }, () =>
-        noisy.db.read(sql => sql`select pg_advisory_xact_lock_shared(1)`),
-      );
-      const pages = await Promise.all(
-        Array.from({ length: 5 }, () => quiet.api.ok.get('/rooms')),
-      );
-      expect(pages).toMatchObject(Array(5).fill({ items: [{ id: room.id }] }));
-    });
-    expect(await Promise.all(stuck)).toHaveLength(100);
+  test.each([2, 100])(
+    "%i stuck reads hold up no other tenant's",
+    async count => {
+      const quiet = await server.addTenant();
+      const room = await quiet.addRoom();
+      // Connections of their own: a read that has only just begun cannot be told
+      // from the quick ones of the server's jobs.
+      const { asTenant, pools } = openDatabase(server.context.settings, []);
+      let stuck;
+      await server.ownerSql.begin(async tx => {
+        await tx`select pg_advisory_xact_lock(1)`;
+        stuck = Array.from({ length: count }, () =>
+          asTenant(noisy.id).read(
+            sql => sql`select pg_advisory_xact_lock_shared(1)`,
+          ),
+        );
+        const lists = await Promise.all(
+          Array.from({ length: 30 }, () =>
+            asTenant(quiet.id).read(sql => sql`select id from rooms`),
+          ),
+        );
+        expect(lists).toEqual(Array(30).fill([{ id: room.id }]));
+      });
+      expect(await Promise.all(stuck)).toHaveLength(count);
+      await Promise.all(pools.map(sql => sql.end()));
+    },
+  );
+
+  test("a suspended tenant's requests share one look-up", async () => {
+    await server.ownerSql`update tenants set suspended_at = now() where id = ${noisy.id}`;
+    const { acrossTenants } = server.app.platform;
+    const findTenant = jest.spyOn(acrossTenants, 'findTenant');
+    const answers = await Promise.all(
+      Array.from({ length: 50 }, () => server.context.identify(noisy.slug)),
+    );
+    await server.ownerSql`update tenants set suspended_at = null where id = ${noisy.id}`;
+    expect(answers).toMatchObject(
+      Array(50).fill({ refusal: { code: 'tenant_suspended' } }),
+    );
+    expect(findTenant.mock.calls).toEqual([[noisy.slug]]);
+    expect((await noisy.api.get('/rooms')).status).toBe(200);
+    findTenant.mockRestore();
   });
 
   test("a request overtakes another tenant's flood", async () => {
