@@ -53,9 +53,7 @@ export const openDatabase = (settings, listeners) => {
   // and several travel in one packet.
   const readerCount = Math.ceil(settings.databasePoolSize / 4);
   const writerCount = settings.databasePoolSize - readerCount;
-  const readers = openReadLanes(readerCount, options =>
-    openPool({ ...options, max: 1 }),
-  );
+  const readers = openReadLanes(readerCount, openPool);
   const pool = openPool({ max: writerCount });
 
   // A busy tenant queues behind its own share, not in front of the others.

@@ -1,7 +1,14 @@
+const STUCK_AFTER_MS = 100;
+
 const openLane = openConnection => {
   let isOpen = true;
   let reopening = null;
-  const sql = openConnection({ onclose: () => (isOpen = false) });
+  // Never retired, which would leave no lane free beside a tenant's backlog.
+  const sql = openConnection({
+    max: 1,
+    max_lifetime: null,
+    onclose: () => (isOpen = false),
+  });
   const reopen = async () => {
     const [{ status }] = await Promise.allSettled([sql`select`]);
     isOpen = status === 'fulfilled';
@@ -24,8 +31,8 @@ const openLane = openConnection => {
 // The read that has been under way longest is the likeliest to be slow.
 const clearestFor = tenantId => {
   const oldestOfOthers = ({ reads }) =>
-    reads.find(read => read.tenantId !== tenantId)?.number ?? Infinity;
-  const oldest = ({ reads }) => reads[0]?.number ?? Infinity;
+    reads.find(read => read.tenantId !== tenantId)?.startedAt ?? Infinity;
+  const oldest = ({ reads }) => reads[0]?.startedAt ?? Infinity;
   return (best, lane) => {
     const measure =
       oldestOfOthers(lane) === oldestOfOthers(best) ? oldest : oldestOfOthers;
@@ -33,17 +40,23 @@ const clearestFor = tenantId => {
   };
 };
 
+const preferring = (lanes, isGood) =>
+  lanes.some(isGood) ? lanes.filter(isGood) : lanes;
+
 /**
  * Connections on which tenants' reads are pipelined. No tenant takes them all,
- * and a read keeps clear of other tenants', so one's backlog holds up no other.
+ * and a read keeps clear of other tenants' where it can.
  */
 export const openReadLanes = (count, openConnection) => {
   const lanes = Array.from({ length: count }, () => openLane(openConnection));
-  let started = 0;
 
-  const choose = tenantId => {
-    const usable = lanes.filter(lane => lane.isUsable());
-    const offered = usable.length > 0 ? usable : lanes;
+  const choose = (tenantId, now) => {
+    const isMoving = ({ reads: [first] }) =>
+      !first ||
+      first.tenantId === tenantId ||
+      now - first.startedAt < STUCK_AFTER_MS;
+    const usable = preferring(lanes, lane => lane.isUsable());
+    const offered = preferring(usable, isMoving);
     const held = offered.filter(({ reads }) =>
       reads.some(read => read.tenantId === tenantId),
     );
@@ -55,8 +68,8 @@ export const openReadLanes = (count, openConnection) => {
     connections: lanes.map(lane => lane.sql),
 
     async run(tenantId, work) {
-      const { sql, reads } = choose(tenantId);
-      const read = { tenantId, number: started++ };
+      const read = { tenantId, startedAt: performance.now() };
+      const { sql, reads } = choose(tenantId, read.startedAt);
       reads.push(read);
       try {
         return await work(sql);
