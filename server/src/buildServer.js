@@ -50,7 +50,9 @@ const addRoutes = async (app, { context, pool }, features) => {
       scope.addHook('onRequest', (request, reply, done) => {
         reply.headers(API_HEADERS);
         // First of all, so that looking up a flood's tokens waits its turn too.
-        inTurn(request.params.slug, done);
+        // Slugs that may be made up share one line.
+        const { slug } = request.params;
+        inTurn(context.isKnownSlug(slug) ? slug : null, done);
       });
       identifyRequests(scope, context.identify);
       await registerRateLimits(scope, context);
@@ -108,7 +110,7 @@ export const buildServer = async ({ logger, ...options }) => {
   });
   const context = Object.assign(platform.context, {
     log: app.log,
-    identify: createIdentifier(platform),
+    ...createIdentifier(platform),
     listen: (...handlers) => platform.pool.listen(CHANNEL, ...handlers),
   });
   const features = featureList.map(feature => feature(context));

@@ -17,7 +17,11 @@ export const createIdentifier = ({ acrossTenants, context: { asTenant } }) => {
     ttl: 10 * 60_000,
     ttlResolution: 0,
   });
-  const tenants = new LRUCache({ max: 10_000, ttl: 1000 });
+  const tenants = new LRUCache({
+    max: 10_000,
+    ttl: 1000,
+    noDeleteOnStaleGet: true,
+  });
   const lookUps = new Map();
 
   const lookUp = async slug => {
@@ -29,7 +33,7 @@ export const createIdentifier = ({ acrossTenants, context: { asTenant } }) => {
   };
 
   // The sweeps share these few connections. A suspended or deleted tenant is not
-  // cached, so that it works at once when back, but its fleet shares one query.
+  // cached, so that it works as soon as it is back, but its fleet shares one query.
   const findTenant = slug => {
     if (SLUG.test(slug) && !lookUps.has(slug)) {
       lookUps.set(
@@ -41,7 +45,7 @@ export const createIdentifier = ({ acrossTenants, context: { asTenant } }) => {
   };
 
   /** Answers { tenant, caller, db }, or as much of it as is known and a refusal. */
-  return async (slug, token, { isUse = true } = {}) => {
+  const identify = async (slug, token, { isUse = true } = {}) => {
     const tokenHash = token === undefined ? null : sha256(token);
     const cached = cache.get(`${slug}/${tokenHash}`);
     if (cached) {
@@ -79,6 +83,11 @@ export const createIdentifier = ({ acrossTenants, context: { asTenant } }) => {
     }
     return identity;
   };
+
+  /** Whether a tenant has been seen at this slug, without asking the database. */
+  const isKnownSlug = slug => Boolean(tenants.peek(slug, { allowStale: true }));
+
+  return { identify, isKnownSlug };
 };
 
 const presentedToken = (request, access) => {

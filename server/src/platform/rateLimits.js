@@ -72,7 +72,7 @@ export const registerRateLimits = (app, { settings }) => {
     if (!request.caller) {
       return spend(anonymousAllowance(request), request, reply);
     }
-    // What one of the two limits refuses is not charged to the other.
+    // Asked first and charged last, so that neither limit spends the other.
     checkTenant(request, reply);
     await spend('credential', request, reply);
     // Another request may have taken the last token meanwhile.

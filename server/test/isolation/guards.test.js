@@ -63,6 +63,6 @@ test('a credential holds 16 sockets, and takes none from another', async () => {
     Array.from({ length: 16 }, () => listenAs(ours.api)),
   );
   await expect(listenAs(ours.api)).rejects.toThrow('rate_limited');
-  open.push(await listenAs(theirs.api));
+  open.push(await listenAs(await ours.as('apiKey')));
   open.forEach(live => live.close());
 });
