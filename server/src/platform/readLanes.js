@@ -1,3 +1,4 @@
+const QUICK_READ_MS = 1;
 const STUCK_AFTER_MS = 100;
 
 const openLane = openConnection => {
@@ -28,16 +29,23 @@ const openLane = openConnection => {
   };
 };
 
-// The read that has been under way longest is the likeliest to be slow.
-const clearestFor = tenantId => {
-  const oldestOfOthers = ({ reads }) =>
-    reads.find(read => read.tenantId !== tenantId)?.startedAt ?? Infinity;
-  const oldest = ({ reads }) => reads[0]?.startedAt ?? Infinity;
-  return (best, lane) => {
-    const measure =
-      oldestOfOthers(lane) === oldestOfOthers(best) ? oldest : oldestOfOthers;
-    return measure(lane) > measure(best) ? lane : best;
-  };
+// The longer the first has been under way, the longer it is likely to last.
+const waitBehind = (reads, now) =>
+  reads.length && reads.length * QUICK_READ_MS + now - reads[0].startedAt;
+
+/** The lane with the least wait behind other tenants, and then behind its own. */
+const clearest = (lanes, tenantId, now) => {
+  const waits = lanes.map(lane => {
+    const others = lane.reads.filter(read => read.tenantId !== tenantId);
+    return {
+      lane,
+      others: waitBehind(others, now),
+      all: waitBehind(lane.reads, now),
+    };
+  });
+  return waits.reduce((best, next) =>
+    (next.others - best.others || next.all - best.all) < 0 ? next : best,
+  ).lane;
 };
 
 const preferring = (lanes, isGood) =>
@@ -61,7 +69,7 @@ export const openReadLanes = (count, openConnection) => {
       reads.some(read => read.tenantId === tenantId),
     );
     const mayTakeMore = held.length < Math.max(1, offered.length - 1);
-    return (mayTakeMore ? offered : held).reduce(clearestFor(tenantId));
+    return clearest(mayTakeMore ? offered : held, tenantId, now);
   };
 
   return {

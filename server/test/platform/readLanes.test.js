@@ -41,6 +41,15 @@ test.each([
   expect(new Set(reads.map(read => read.lane)).size).toBe(taken);
 });
 
+test("many tenants' reads are spread over all lanes", () => {
+  const begin = readsOn(3);
+  const reads = Array.from({ length: 30 }, (_, tenant) => begin(tenant));
+  for (const lane of [0, 1, 2]) {
+    const share = reads.filter(read => read.lane === lane);
+    expect(share.length).toBeGreaterThanOrEqual(9);
+  }
+});
+
 test('a tenant caught behind a stuck read moves to the free lane', async () => {
   const begin = readsOn(2);
   const quick = begin('third');
