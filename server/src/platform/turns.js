@@ -41,10 +41,15 @@ export const createTurns = () => {
   return (key, task) => {
     const line =
       lines.get(key) ?? lines.set(key, { started: 0, waiting: [] }).get(key);
-    const isEarly = line.waiting.length > 0 || line.started >= share();
+    // With many keys active, tasks start together, and their reads share packets.
+    const isEarly =
+      line.waiting.length > 0 ||
+      line.started >= share() ||
+      lines.size > STARTS_PER_TURN;
     if (isEarly && waitingCount < MOST_WAITING) {
       waitingCount += 1;
       line.waiting.push(task);
+      nextTurn ??= setImmediate(takeTurn);
     } else {
       begin(line, task);
     }

@@ -48,6 +48,18 @@ test('a flood gives up half its turn while another key is active', async () => {
   expect(await startedInNextTurn()).toHaveLength(STARTS_PER_TURN);
 });
 
+test('with many keys active, tasks start together at the next turn', async () => {
+  for (let key = 0; key < STARTS_PER_TURN; key += 1) {
+    send(key, 1);
+  }
+  await nextTurn();
+  await startedInNextTurn();
+  send('late', 1);
+  send('later', 1);
+  expect(started).toEqual([]);
+  expect(await startedInNextTurn()).toEqual(['late', 'later']);
+});
+
 test('only so many tasks wait, whatever their keys', async () => {
   send('flood', STARTS_PER_TURN + MOST_WAITING);
   send('other', 10);
@@ -59,7 +71,7 @@ test('only so many tasks wait, whatever their keys', async () => {
 
 test("every task starts once, and in its key's order", async () => {
   const step = fc.oneof(
-    { weight: 8, arbitrary: fc.constantFrom('a', 'a', 'a', 'b', 'c', 'd') },
+    { weight: 8, arbitrary: fc.constantFrom(...'aaaabcdef') },
     fc.constantFrom('turn', 'pause'),
   );
   const holds = async steps => {
